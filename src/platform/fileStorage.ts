@@ -1,0 +1,3 @@
+export interface FileStorage {
+    deleteDirectory(path: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { FileStorage } from '../fileStorage';
+
+export const fileStorage: FileStorage = { deleteDirectory: async () => {} };

@@ -1,0 +1,3 @@
+import type { HighlightSharing } from '../highlightSharing';
+
+export const highlightSharing: HighlightSharing = {};

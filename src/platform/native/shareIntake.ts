@@ -1,0 +1,3 @@
+import type { ShareIntake } from '../shareIntake';
+
+export const shareIntake: ShareIntake = {};

@@ -1,0 +1,3 @@
+import type { IdentityProviders } from '../identityProviders';
+
+export const identityProviders: IdentityProviders = {};

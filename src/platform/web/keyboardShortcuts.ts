@@ -1,0 +1,3 @@
+import type { KeyboardShortcuts } from '../keyboardShortcuts';
+
+export const keyboardShortcuts: KeyboardShortcuts = {};

@@ -1,0 +1,3 @@
+import type { ReaderHost } from '../readerHost';
+
+export const readerHost: ReaderHost = {};
