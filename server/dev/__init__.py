@@ -1,0 +1,1 @@
+"""Entry points, fakes and sample data for development. Production works without this package."""

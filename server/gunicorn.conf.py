@@ -1,0 +1,6 @@
+"""gunicorn defaults. WEB_CONCURRENCY sets the number of processes."""
+
+worker_class = "gthread"
+# Each open Socket.IO connection holds one thread.
+threads = 300
+graceful_timeout = 5

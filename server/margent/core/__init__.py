@@ -1,0 +1,1 @@
+"""Infrastructure that every domain uses: settings, database, HTTP, tasks, email and files."""

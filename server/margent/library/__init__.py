@@ -1,0 +1,1 @@
+"""Items, highlights and tags."""

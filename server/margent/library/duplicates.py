@@ -1,0 +1,61 @@
+"""The keys under which two URLs, books, highlights or tags are the same."""
+
+import re
+import unicodedata
+from hashlib import blake2b
+from urllib.parse import parse_qsl, urlencode, urlsplit
+
+TRACKING_PARAMETER = re.compile(
+    r"utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|yclid|twclid|igshid|mc_cid|mc_eid"
+    r"|_hsenc|_hsmi|mkt_tok|ref_src|ref_url",
+    re.IGNORECASE,
+)
+# Parameters that carry tracking data on these hosts, but may select content on others.
+HOST_TRACKING_PARAMETERS = {
+    "x.com": {"s", "t"},
+    "twitter.com": {"s", "t"},
+    "youtu.be": {"si", "t"},
+    "www.youtube.com": {"si", "t", "feature", "pp"},
+}
+
+
+def normalize_url(url: str) -> str:
+    """Return `url` without host case, tracking parameters and fragment."""
+    parts = urlsplit(url)
+    host = parts.netloc.lower()
+    parameters = [
+        (name, value)
+        for name, value in parse_qsl(parts.query, keep_blank_values=True, encoding="latin-1")
+        if not TRACKING_PARAMETER.fullmatch(name)
+        and name not in HOST_TRACKING_PARAMETERS.get(host, ())
+    ]
+    # latin-1 maps every byte to one character, so a query in any encoding is preserved.
+    query = urlencode(parameters, encoding="latin-1")
+    return parts._replace(netloc=host, path=parts.path or "/", query=query, fragment="").geturl()
+
+
+def normalize_whitespace(text: str) -> str:
+    return " ".join(text.replace("\ufeff", "").split())
+
+
+def normalize_name(name: str) -> str:
+    return unicodedata.normalize("NFKC", normalize_whitespace(name)).casefold()
+
+
+def hash_url(url: str) -> str:
+    return _compute_hash(normalize_url(url))
+
+
+def hash_text(text: str) -> str:
+    return _compute_hash(unicodedata.normalize("NFC", normalize_whitespace(text)))
+
+
+def hash_title(title: str, author: str) -> str:
+    """Hash a book's identity. The words of `author` are sorted: "Austen, Jane" is "Jane Austen"."""
+    author_words = sorted(re.findall(r"\w+", normalize_name(author)))
+    normalized_title = normalize_name(title).replace("’", "'")
+    return _compute_hash(f"{normalized_title}\n{' '.join(author_words)}")
+
+
+def _compute_hash(value: str) -> str:
+    return blake2b(value.encode(), digest_size=16).hexdigest()

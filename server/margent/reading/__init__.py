@@ -1,0 +1,1 @@
+"""Reading sessions, from which devices compute reading time."""

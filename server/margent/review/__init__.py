@@ -1,0 +1,1 @@
+"""Review cards and their log. Devices compute schedules; the server stores them."""

@@ -1,0 +1,3 @@
+from flask_openapi import APIBlueprint
+
+BLUEPRINTS: list[APIBlueprint] = []

@@ -1,0 +1,1 @@
+"""Synchronization between the server and each user's devices; see docs/architecture.md."""

@@ -1,0 +1,348 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("inbox_address", sa.Text(), nullable=False),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subscription_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("theme", sa.Text(), nullable=False),
+        sa.Column("daily_card_count", sa.Integer(), nullable=False),
+        sa.Column("is_recall_enabled", sa.Boolean(), nullable=False),
+        sa.Column("has_seen_grade_guide", sa.Boolean(), nullable=False),
+        sa.Column("is_reminder_enabled", sa.Boolean(), nullable=False),
+        sa.Column("review_time", sa.Text(), nullable=False),
+        sa.Column("review_channel", sa.Text(), nullable=False),
+        sa.Column("reminder_device_id", sa.Text(), nullable=True),
+        sa.Column("is_auto_download_enabled", sa.Boolean(), nullable=False),
+        sa.Column("auto_download_count", sa.Integer(), nullable=False),
+        sa.Column("ai_instructions", sa.Text(), nullable=False),
+        sa.Column("last_revision", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("inbox_address", name=op.f("uq_users_inbox_address")),
+    )
+    op.create_table(
+        "api_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("hashed_secret", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_api_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_tokens")),
+        sa.UniqueConstraint("hashed_secret", name=op.f("uq_api_tokens_hashed_secret")),
+    )
+    op.create_index(op.f("ix_api_tokens_user_id"), "api_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "applied_changes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_applied_changes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_applied_changes")),
+    )
+    op.create_table(
+        "device_clocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("min_edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_clocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "device_id", name=op.f("pk_device_clocks")),
+    )
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("author", sa.Text(), nullable=False),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_favorite", sa.Boolean(), nullable=False),
+        sa.Column("annotation", sa.Text(), nullable=False),
+        sa.Column("tag_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("position", sa.Text(), nullable=False),
+        sa.Column("position_device_id", sa.Text(), nullable=True),
+        sa.Column("last_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("fetch_error", sa.Text(), nullable=True),
+        sa.Column("fetch_failure_count", sa.Integer(), nullable=False),
+        sa.Column("content_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column("word_count", sa.Integer(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=True),
+        sa.Column("media_url", sa.Text(), nullable=True),
+        sa.Column("duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("sender_address", sa.Text(), nullable=True),
+        sa.Column("file_key", sa.Text(), nullable=True),
+        sa.Column("file_format", sa.Text(), nullable=True),
+        sa.Column("file_size", sa.Integer(), nullable=True),
+        sa.Column("url_hash", sa.Text(), nullable=True),
+        sa.Column("title_hash", sa.Text(), nullable=False),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_index(
+        op.f("ix_items_user_id_revision"), "items", ["user_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_items_user_id_url_hash"), "items", ["user_id", "url_hash"], unique=True
+    )
+    op.create_table(
+        "reading_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seconds", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reading_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reading_sessions")),
+    )
+    op.create_index(
+        op.f("ix_reading_sessions_user_id_revision"),
+        "reading_sessions",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "review_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("highlight_id", sa.Uuid(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("is_practice", sa.Boolean(), nullable=False),
+        sa.Column("ease", sa.Double(), nullable=True),
+        sa.Column("interval_days", sa.Double(), nullable=True),
+        sa.Column("repetitions", sa.Integer(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review_logs")),
+    )
+    op.create_index(
+        op.f("ix_review_logs_highlight_id"), "review_logs", ["highlight_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_review_logs_user_id_local_date"),
+        "review_logs",
+        ["user_id", "local_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_review_logs_user_id_revision"),
+        "review_logs",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "tags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tags_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tags")),
+    )
+    op.create_index(
+        op.f("ix_tags_user_id_normalized_name"),
+        "tags",
+        ["user_id", "normalized_name"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(op.f("ix_tags_user_id_revision"), "tags", ["user_id", "revision"], unique=False)
+    op.create_table(
+        "tombstones",
+        sa.Column("entity", sa.Text(), nullable=False),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tombstones_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("entity", "entity_id", "user_id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_user_id_revision"), "tombstones", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "highlights",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("anchor", sa.Text(), nullable=False),
+        sa.Column("location_label", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Double(), nullable=False),
+        sa.Column("tag_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_favorite", sa.Boolean(), nullable=False),
+        sa.Column("in_review", sa.Boolean(), nullable=False),
+        sa.Column("recall_phrases", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("origin", sa.Text(), nullable=False),
+        sa.Column("text_hash", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_highlights_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_highlights_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_highlights")),
+    )
+    op.create_index(op.f("ix_highlights_item_id"), "highlights", ["item_id"], unique=False)
+    op.create_index(
+        op.f("ix_highlights_user_id_revision"), "highlights", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "review_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ease", sa.Double(), nullable=False),
+        sa.Column("interval_days", sa.Double(), nullable=False),
+        sa.Column("repetitions", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deferred", sa.Boolean(), nullable=False),
+        sa.Column("queue_order", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["id"], ["highlights.id"], name=op.f("fk_review_cards_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review_cards")),
+    )
+    op.create_index(
+        op.f("ix_review_cards_user_id_due_at"), "review_cards", ["user_id", "due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_review_cards_user_id_revision"),
+        "review_cards",
+        ["user_id", "revision"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_review_cards_user_id_revision"), table_name="review_cards")
+    op.drop_index(op.f("ix_review_cards_user_id_due_at"), table_name="review_cards")
+    op.drop_table("review_cards")
+    op.drop_index(op.f("ix_highlights_user_id_revision"), table_name="highlights")
+    op.drop_index(op.f("ix_highlights_item_id"), table_name="highlights")
+    op.drop_table("highlights")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
+    op.drop_table("tombstones")
+    op.drop_index(op.f("ix_tags_user_id_revision"), table_name="tags")
+    op.drop_index(
+        op.f("ix_tags_user_id_normalized_name"),
+        table_name="tags",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.drop_table("tags")
+    op.drop_index(op.f("ix_review_logs_user_id_revision"), table_name="review_logs")
+    op.drop_index(op.f("ix_review_logs_user_id_local_date"), table_name="review_logs")
+    op.drop_index(op.f("ix_review_logs_highlight_id"), table_name="review_logs")
+    op.drop_table("review_logs")
+    op.drop_index(op.f("ix_reading_sessions_user_id_revision"), table_name="reading_sessions")
+    op.drop_table("reading_sessions")
+    op.drop_index(op.f("ix_items_user_id_url_hash"), table_name="items")
+    op.drop_index(op.f("ix_items_user_id_revision"), table_name="items")
+    op.drop_table("items")
+    op.drop_table("device_clocks")
+    op.drop_table("applied_changes")
+    op.drop_index(op.f("ix_api_tokens_user_id"), table_name="api_tokens")
+    op.drop_table("api_tokens")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
