@@ -1,0 +1,5 @@
+import type { Billing } from '@/platform/billing';
+
+export function createFakeBilling(): Billing {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { TextRecognizer } from '@/platform/textRecognizer';
+
+export function createFakeTextRecognizer(): TextRecognizer {
+    return {};
+}

@@ -1,0 +1,131 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type FC, type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { SHADOWS, useAppTheme } from '@/theme/theme';
+
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { SheetContext } from './SheetContext';
+import { Text } from './Text';
+
+const OPEN_ANIMATION = { duration: 280 };
+export const CLOSE_DURATION_MS = 220;
+
+export interface SheetSurfaceProps extends PropsWithChildren {
+    isOpen: boolean;
+    title: string;
+    /** Called for the close button, the scrim, a downward drag and Android's back button. */
+    onClose: () => void;
+    hasScrim?: boolean;
+}
+
+/** The scrim, sliding surface and header of a ModalSheet. */
+export const SheetSurface: FC<SheetSurfaceProps> = ({
+    isOpen,
+    title,
+    onClose,
+    hasScrim = true,
+    children,
+}) => {
+    const { t } = useTranslation();
+    const { colors, borderRadii, spacing } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const sheetRef = useRef<BottomSheet>(null);
+    const [hasOpened, setHasOpened] = useState(false);
+    // The sheet moves this from -1 (closed) to 0 (open).
+    const animatedIndex = useSharedValue(-1);
+    const scrimStyle = useAnimatedStyle(() => ({
+        opacity: hasScrim ? animatedIndex.get() + 1 : 0,
+    }));
+
+    useBackButton(isOpen, onClose);
+    useEffect(() => {
+        if (isOpen) {
+            sheetRef.current?.expand();
+        } else {
+            Keyboard.dismiss();
+            sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+        }
+    }, [isOpen]);
+
+    return (
+        <Box
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            aria-hidden={!isOpen}
+            onAccessibilityEscape={onClose}
+            style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+        >
+            <Animated.View
+                style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+            />
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={() => onClose()}
+            />
+            <BottomSheet
+                ref={sheetRef}
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                animatedIndex={animatedIndex}
+                animationConfigs={OPEN_ANIMATION}
+                topInset={insets.top + spacing.l}
+                enablePanDownToClose
+                activeOffsetY={[-8, 8]}
+                keyboardBlurBehavior="restore"
+                onChange={() => setHasOpened(true)}
+                onClose={() => isOpen && onClose()}
+                handleComponent={SheetHandle}
+                backgroundComponent={null}
+                style={[
+                    SHADOWS.level3,
+                    {
+                        backgroundColor: colors.surface,
+                        borderTopLeftRadius: borderRadii.sheet,
+                        borderTopRightRadius: borderRadii.sheet,
+                    },
+                ]}
+            >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    <Box
+                        paddingHorizontal="xl"
+                        gap="m"
+                        style={{ paddingBottom: insets.bottom + spacing.xl }}
+                    >
+                        <Row gap="m">
+                            <Text variant="titleLarge" role="heading" flex={1} numberOfLines={2}>
+                                {title}
+                            </Text>
+                            <IconButton
+                                icon={X}
+                                label={t('common.close')}
+                                backgroundColor="surfaceVariant"
+                                onPress={onClose}
+                            />
+                        </Row>
+                        <SheetContext value={hasOpened ? 'open' : 'opening'}>
+                            {children}
+                        </SheetContext>
+                    </Box>
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </Box>
+    );
+};
+
+const SheetHandle: FC = () => (
+    <Box paddingVertical="s" alignItems="center">
+        <Box width={40} height={4} borderRadius="round" backgroundColor="chartMuted" />
+    </Box>
+);

@@ -1,0 +1,43 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from './Box';
+import { type CoverSource, ItemCover } from './ItemCover';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface SourceLineProps {
+    source: CoverSource & { locationLabel?: string };
+    size?: 'small' | 'large';
+    isOnFeatured?: boolean;
+}
+
+/** The cover, title, author and location that a highlight comes from. */
+export const SourceLine: FC<SourceLineProps> = ({ source, size = 'small', isOnFeatured }) => {
+    const { t } = useTranslation();
+    const isLarge = size === 'large';
+    const detail = [source.author, source.locationLabel].filter(Boolean).join(' · ');
+    return (
+        <Row gap="m" flexShrink={1}>
+            <ItemCover source={source} width={isLarge ? 40 : 28} />
+            <Box flexShrink={1}>
+                <Text
+                    variant={isLarge ? 'titleMedium' : 'labelMedium'}
+                    color={isOnFeatured ? 'onFeatured' : 'onSurface'}
+                    numberOfLines={1}
+                >
+                    {source.title || t('common.untitled')}
+                </Text>
+                {detail ? (
+                    <Text
+                        variant={isLarge ? 'bodySmall' : 'labelSmall'}
+                        color={isOnFeatured ? 'onFeaturedMuted' : 'onSurfaceMuted'}
+                        numberOfLines={1}
+                    >
+                        {detail}
+                    </Text>
+                ) : null}
+            </Box>
+        </Row>
+    );
+};

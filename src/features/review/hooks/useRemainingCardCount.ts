@@ -1,0 +1,3 @@
+export function useRemainingCardCount(): number | undefined {
+    return undefined;
+}

@@ -1,0 +1,11 @@
+import type { RouteDefinitions } from '@/navigation/types';
+
+import { SettingsScreen } from './screens/SettingsScreen';
+
+export type SettingsParamList = {
+    Settings: undefined;
+};
+
+export const settingsRoutes: RouteDefinitions<SettingsParamList> = {
+    Settings: { component: SettingsScreen },
+};

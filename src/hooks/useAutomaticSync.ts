@@ -1,0 +1,53 @@
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAdapters } from '@/platform/AdaptersContext';
+import { hasErrorCode } from '@/services/api/errors';
+import { recordDeviceTimezone } from '@/services/sync/deviceTimezone';
+import { subscribeToLiveUpdates } from '@/services/sync/liveUpdates';
+import { getDeviceTimezone } from '@/services/timezone';
+import { endSession } from '@/stores/sessionStore';
+
+import { useServices } from './useServices';
+
+/** Syncs at launch, after each write, on foreground, on reconnect and when the server has news. */
+export function useAutomaticSync(): void {
+    const adapters = useAdapters();
+    const { connection, store, syncScheduler } = useServices();
+
+    useEffect(() => {
+        const requestSync = (): void => void syncScheduler.requestSync();
+        const handleForeground = (): void => {
+            void recordDeviceTimezone(store, getDeviceTimezone());
+            requestSync();
+        };
+        const removeStoreListener = store.addListener(
+            (event) => event.hasNewChanges && requestSync(),
+        );
+        const disconnectLiveUpdates = subscribeToLiveUpdates(connection, requestSync);
+        const networkSubscription = addNetworkStateListener(
+            (state) => state.isConnected && requestSync(),
+        );
+        const appSubscription = AppState.addEventListener('change', (state) => {
+            if (state === 'active') handleForeground();
+        });
+        handleForeground();
+        return () => {
+            removeStoreListener();
+            disconnectLiveUpdates();
+            networkSubscription.remove();
+            appSubscription.remove();
+        };
+    }, [connection, store, syncScheduler]);
+
+    useEffect(
+        () =>
+            syncScheduler.activity.subscribe(({ error }) => {
+                if (hasErrorCode(error, 'unauthorized')) {
+                    void endSession(adapters, { shouldDeleteData: false, isExpired: true });
+                }
+            }),
+        [adapters, syncScheduler],
+    );
+}

@@ -1,0 +1,5 @@
+import type { FileSharing } from '@/platform/fileSharing';
+
+export function createFakeFileSharing(): FileSharing {
+    return {};
+}

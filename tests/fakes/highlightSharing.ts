@@ -1,0 +1,5 @@
+import type { HighlightSharing } from '@/platform/highlightSharing';
+
+export function createFakeHighlightSharing(): HighlightSharing {
+    return {};
+}

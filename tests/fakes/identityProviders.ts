@@ -1,0 +1,5 @@
+import type { IdentityProviders } from '@/platform/identityProviders';
+
+export function createFakeIdentityProviders(): IdentityProviders {
+    return {};
+}

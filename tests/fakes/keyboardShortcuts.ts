@@ -1,0 +1,5 @@
+import type { KeyboardShortcuts } from '@/platform/keyboardShortcuts';
+
+export function createFakeKeyboardShortcuts(): KeyboardShortcuts {
+    return {};
+}

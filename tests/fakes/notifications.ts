@@ -1,0 +1,5 @@
+import type { Notifications } from '@/platform/notifications';
+
+export function createFakeNotifications(): Notifications {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { ReaderHost } from '@/platform/readerHost';
+
+export function createFakeReaderHost(): ReaderHost {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { ShareIntake } from '@/platform/shareIntake';
+
+export function createFakeShareIntake(): ShareIntake {
+    return {};
+}
