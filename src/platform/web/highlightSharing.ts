@@ -1,3 +1,34 @@
-import type { HighlightSharing } from '../highlightSharing';
+import { setStringAsync } from 'expo-clipboard';
+import { captureRef } from 'react-native-view-shot';
 
-export const highlightSharing: HighlightSharing = {};
+import type { HighlightSharing, ShareOutcome } from '../highlightSharing';
+
+const IMAGE_FILE_NAME = 'margent.png';
+
+export const highlightSharing: HighlightSharing = {
+    async shareImage(view) {
+        const dataUri = await captureRef(view, { format: 'png', result: 'data-uri' });
+        const image = await (await fetch(dataUri)).blob();
+        const files = [new File([image], IMAGE_FILE_NAME, { type: image.type })];
+        if (navigator.canShare?.({ files })) return presentShareSheet({ files });
+
+        const link = document.createElement('a');
+        link.href = dataUri;
+        link.download = IMAGE_FILE_NAME;
+        link.click();
+        return 'saved';
+    },
+    async shareText(text) {
+        if (navigator.canShare?.({ text })) return presentShareSheet({ text });
+        await setStringAsync(text);
+        return 'copied';
+    },
+};
+
+async function presentShareSheet(data: ShareData): Promise<ShareOutcome> {
+    await navigator.share(data).catch((error: DOMException) => {
+        // The browser rejects with AbortError when the user closes its share sheet.
+        if (error.name !== 'AbortError') throw error;
+    });
+    return 'presented';
+}

@@ -1,0 +1,40 @@
+import Quote from 'lucide-react-native/icons/quote';
+import type { FC } from 'react';
+
+import { isRightToLeft } from '@/utils/textDirection';
+
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { getQuoteVariant } from './quoteVariant';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface FeaturedQuoteProps {
+    overline: string;
+    text: string;
+    maxLineCount?: number;
+}
+
+/** The overline and text of a highlight, for a featured surface. */
+export const FeaturedQuote: FC<FeaturedQuoteProps> = ({ overline, text, maxLineCount }) => {
+    const isReversed = isRightToLeft(text);
+    return (
+        <Box gap="m">
+            <Row justifyContent="space-between" gap="m">
+                <Text variant="overline" color="brand" flexShrink={1}>
+                    {overline}
+                </Text>
+                <Icon icon={Quote} size={18} color="brand" strokeWidth={1} isFilled />
+            </Row>
+            <Text
+                variant={getQuoteVariant(text)}
+                color="onFeatured"
+                numberOfLines={maxLineCount}
+                textAlign={isReversed ? 'right' : 'left'}
+                style={{ writingDirection: isReversed ? 'rtl' : 'ltr' }}
+            >
+                {text}
+            </Text>
+        </Box>
+    );
+};
