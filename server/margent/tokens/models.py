@@ -17,6 +17,9 @@ class ApiToken(Base):
     name: Mapped[str]
     hashed_secret: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time
+    )
     last_used_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

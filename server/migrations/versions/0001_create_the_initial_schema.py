@@ -55,6 +55,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("hashed_secret", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_api_tokens_user_id"), ondelete="CASCADE"
@@ -132,6 +133,31 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_items_user_id_url_hash"), "items", ["user_id", "url_hash"], unique=True
     )
+    op.create_table(
+        "linked_identities",
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_linked_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_linked_identities")),
+    )
+    op.create_index(
+        op.f("ix_linked_identities_user_id"), "linked_identities", ["user_id"], unique=False
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "reading_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -337,6 +363,10 @@ def downgrade() -> None:
     op.drop_table("review_logs")
     op.drop_index(op.f("ix_reading_sessions_user_id_revision"), table_name="reading_sessions")
     op.drop_table("reading_sessions")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
+    op.drop_index(op.f("ix_linked_identities_user_id"), table_name="linked_identities")
+    op.drop_table("linked_identities")
     op.drop_index(op.f("ix_items_user_id_url_hash"), table_name="items")
     op.drop_index(op.f("ix_items_user_id_revision"), table_name="items")
     op.drop_table("items")
