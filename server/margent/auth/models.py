@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -6,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from margent.accounts.models import User
 from margent.core.database import Base
+
+IdentityProvider = Literal["apple", "google"]
 
 
 class SignInCode(Base):
@@ -28,5 +31,18 @@ class UserSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class LinkedIdentity(Base):
+    """An Apple or Google account that signs in to one user."""
+
+    __tablename__ = "linked_identities"
+
+    provider: Mapped[IdentityProvider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    """The `sub` claim, which stays the same when the email address changes."""
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

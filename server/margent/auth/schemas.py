@@ -12,11 +12,20 @@ class CodeRequest(RequestSchema):
     email: EmailAddress
 
 
-class VerifyRequest(RequestSchema):
-    email: EmailAddress
-    code: str = Field(pattern=r"^[0-9]{6}$")
+class SignInRequest(RequestSchema):
     timezone: str = Field(default="UTC", max_length=100)
     """The IANA time zone of a new account."""
+
+
+class VerifyRequest(SignInRequest):
+    email: EmailAddress
+    code: str = Field(pattern=r"^[0-9]{6}$")
+
+
+class IdentityTokenRequest(SignInRequest):
+    identity_token: str = Field(min_length=1, max_length=10_000)
+    nonce: str = Field(min_length=16, max_length=200)
+    """A random value. The token's `nonce` claim must be its SHA-256 hash in hexadecimal."""
 
 
 class SessionResponse(ResponseSchema):

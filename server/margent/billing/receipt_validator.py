@@ -2,6 +2,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
+from margent.core.errors import InvalidInputError
+
 
 @dataclass(frozen=True)
 class ValidatedPurchase:
@@ -10,5 +12,10 @@ class ValidatedPurchase:
     expires_at: datetime
 
 
+class InvalidReceiptError(InvalidInputError):
+    code = "invalid_receipt"
+
+
 class ReceiptValidator(Protocol):
-    def validate_receipt(self, receipt: str) -> ValidatedPurchase: ...
+    def validate_receipt(self, receipt: str) -> ValidatedPurchase:
+        """Raise InvalidReceiptError, or UnavailableError if the store cannot be asked."""
