@@ -1,0 +1,46 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemSummary } from '@/services/database/itemRepository';
+
+import { IconLabel } from './IconLabel';
+import { ProgressLine } from './ProgressLine';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** The reading progress and offline badge of an item, or its highlight count if it has no content. */
+export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
+    item,
+    barWidth = 64,
+}) => {
+    const { t } = useTranslation();
+    return (
+        <Row columnGap="m" flexWrap="wrap">
+            {!item.hasContent && (
+                <IconLabel
+                    icon={Highlighter}
+                    label={t('library.highlightCount', { count: item.highlightCount })}
+                />
+            )}
+            {item.hasContent && !item.isRead && (
+                <Row gap="s">
+                    <ProgressLine fraction={item.progress} width={barWidth} />
+                    <Text variant="labelSmall" color="onSurfaceMuted">
+                        {t('library.percent', { percent: Math.round(item.progress * 100) })}
+                    </Text>
+                </Row>
+            )}
+            {item.isRead && <IconLabel icon={Check} label={t('library.row.read')} />}
+            {item.isDownloaded && (
+                <IconLabel
+                    icon={CircleArrowDown}
+                    iconColor="success"
+                    label={t('library.row.offline')}
+                />
+            )}
+        </Row>
+    );
+};
