@@ -1,0 +1,1 @@
+"""ePub, PDF and Markdown files."""

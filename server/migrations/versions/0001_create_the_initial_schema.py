@@ -270,6 +270,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_hash", sa.Text(), nullable=False),
+        sa.Column("is_extracted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_documents_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_documents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_user_id"),
+        "documents",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_extracted"),
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_file_hash"), "documents", ["user_id", "file_hash"], unique=False
+    )
+    op.create_table(
+        "fetch_jobs",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_deferred", sa.Boolean(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "capture", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_fetch_jobs_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_fetch_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fetch_jobs")),
+        sa.UniqueConstraint("item_id", name=op.f("uq_fetch_jobs_item_id")),
+    )
+    op.create_index(op.f("ix_fetch_jobs_user_id"), "fetch_jobs", ["user_id"], unique=False)
+    op.create_table(
         "highlights",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -303,6 +348,53 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_highlights_user_id_revision"), "highlights", ["user_id", "revision"], unique=False
     )
+    op.create_table(
+        "image_assets",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("media_type", sa.Text(), nullable=True),
+        sa.Column("download_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_image_assets_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_image_assets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_image_assets")),
+    )
+    op.create_index(
+        op.f("ix_image_assets_download_due_at"),
+        "image_assets",
+        ["download_due_at"],
+        unique=False,
+        postgresql_where=sa.text("download_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_image_assets_item_id"), "image_assets", ["item_id"], unique=False)
+    op.create_index(op.f("ix_image_assets_user_id"), "image_assets", ["user_id"], unique=False)
+    op.create_table(
+        "item_contents",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content_html", sa.Text(), nullable=True),
+        sa.Column("content_text", sa.Text(), nullable=False),
+        sa.Column(
+            "transcript", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "chapters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_item_contents_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_item_contents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", name=op.f("pk_item_contents")),
+    )
+    op.create_index(op.f("ix_item_contents_user_id"), "item_contents", ["user_id"], unique=False)
     op.create_table(
         "review_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -343,9 +435,28 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_review_cards_user_id_revision"), table_name="review_cards")
     op.drop_index(op.f("ix_review_cards_user_id_due_at"), table_name="review_cards")
     op.drop_table("review_cards")
+    op.drop_index(op.f("ix_item_contents_user_id"), table_name="item_contents")
+    op.drop_table("item_contents")
+    op.drop_index(op.f("ix_image_assets_user_id"), table_name="image_assets")
+    op.drop_index(op.f("ix_image_assets_item_id"), table_name="image_assets")
+    op.drop_index(
+        op.f("ix_image_assets_download_due_at"),
+        table_name="image_assets",
+        postgresql_where=sa.text("download_due_at IS NOT NULL"),
+    )
+    op.drop_table("image_assets")
     op.drop_index(op.f("ix_highlights_user_id_revision"), table_name="highlights")
     op.drop_index(op.f("ix_highlights_item_id"), table_name="highlights")
     op.drop_table("highlights")
+    op.drop_index(op.f("ix_fetch_jobs_user_id"), table_name="fetch_jobs")
+    op.drop_table("fetch_jobs")
+    op.drop_index(op.f("ix_documents_user_id_file_hash"), table_name="documents")
+    op.drop_index(
+        op.f("ix_documents_user_id"),
+        table_name="documents",
+        postgresql_where=sa.text("NOT is_extracted"),
+    )
+    op.drop_table("documents")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
