@@ -1,5 +1,5 @@
-import type { IdentityProviders } from '@/platform/identityProviders';
+import type { IdentityProvider, IdentityProviders } from '@/platform/identityProviders';
 
-export function createFakeIdentityProviders(): IdentityProviders {
-    return {};
+export function createFakeIdentityProviders(...providers: IdentityProvider[]): IdentityProviders {
+    return { listProviders: () => providers };
 }

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from margent.accounts.models import User
-from margent.auth.models import LinkedIdentity, SignInCode, UserSession
+from margent.auth.models import LinkedIdentity, SignInCode
 from margent.billing.models import Purchase
 from margent.core.clock import get_current_time
 from margent.core.database import db
@@ -22,11 +22,11 @@ PURGE_DELAY = timedelta(days=1)
 def close_account(user: User) -> None:
     """Revoke every credential of `user`, free their addresses and purchases, and commit."""
     lock_user(user.id)
-    for model in (UserSession, ApiToken, LinkedIdentity, Purchase):
+    for model in (ApiToken, LinkedIdentity, Purchase):
         db.session.execute(delete(model).where(model.user_id == user.id))
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     placeholder_address = f"{user.id}@deleted.invalid"
-    # The update sends `changed` to the user's other devices, whose next sync then gets a 401.
+    # Sessions stay until the purge, so that other devices get the error `account_deleted`.
     update_record(
         user,
         {

@@ -37,6 +37,8 @@ def authenticate_session(session_token: str) -> UserSession:
     session = db.session.get(UserSession, session_id)
     if session is None or session.expires_at <= now:
         raise UnauthorizedError("The session has expired or was revoked")
+    if session.user.deleted_at is not None:
+        raise UnauthorizedError("The account was deleted", code="account_deleted")
     if session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         session.expires_at = now + SESSION_LIFETIME
         db.session.commit()

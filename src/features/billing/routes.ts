@@ -7,5 +7,5 @@ export type BillingParamList = {
 };
 
 export const billingRoutes: RouteDefinitions<BillingParamList> = {
-    Paywall: { component: PaywallScreen },
+    Paywall: { component: PaywallScreen, options: { animation: 'slide_from_bottom' } },
 };

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { Box } from '@/components/Box';
 import { InlineBanner } from '@/components/InlineBanner';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -15,6 +16,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { ProviderSignIn } from '../components/ProviderSignIn';
 import { SignInIllustration } from '../components/SignInIllustration';
 import { describeSignInError } from '../describeSignInError';
 import { useRequestCode } from '../hooks/useEmailSignIn';
@@ -86,9 +88,13 @@ export const SignInScreen: FC = () => {
                     isLoading={codeRequest.isPending}
                     onPress={handleSubmit}
                 />
-                <Text variant="bodySmall" color="onSurfaceMuted" textAlign="center">
-                    {t('auth.trialNote')}
-                </Text>
+                <ProviderSignIn />
+                <Box paddingTop="xs">
+                    <Text variant="bodySmall" color="onSurfaceMuted" textAlign="center">
+                        {t('auth.trialNote')}
+                    </Text>
+                    <LegalLinks introduction={t('auth.legal.introduction')} />
+                </Box>
             </ScrollBody>
         </Screen>
     );
