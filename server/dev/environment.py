@@ -8,6 +8,7 @@ DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 
 def apply_default_environment() -> None:
     api_port = os.environ.setdefault("API_PORT", "8000")
+    mcp_port = os.environ.setdefault("MCP_PORT", str(int(api_port) + 3))
     defaults = {
         "API_HOST": "0.0.0.0",
         "API_URL": f"http://localhost:{api_port}",
@@ -22,7 +23,10 @@ def apply_default_environment() -> None:
         "EMAIL_SENDER": "Margent <hello@margent.example>",
         "INBOX_DOMAIN": "in.margent.example",
         "INBOUND_SMTP_PORT": str(int(api_port) + 2),
-        "MCP_PORT": str(int(api_port) + 3),
+        "MCP_URL": f"http://localhost:{mcp_port}/mcp",
+        "TERMS_URL": "https://margent.example/terms",
+        "PRIVACY_URL": "https://margent.example/privacy",
+        "CONTACT_EMAIL": "hello@margent.example",
     }
     for name, value in defaults.items():
         os.environ.setdefault(name, value)

@@ -4,11 +4,8 @@ from flask import Blueprint, Response, jsonify, request
 
 from dev.mailbox import Mailbox
 from dev.seed import AccountPreset, create_sample_account
-from margent.accounts.schemas import UserResponse
-from margent.auth.schemas import SessionResponse
-from margent.auth.sessions import create_session_token
+from margent.auth.routes import create_session_response
 from margent.core.rate_limits import limiter
-from margent.core.responses import create_response
 from margent.core.schemas import RequestSchema
 from margent.core.settings import get_settings
 
@@ -35,7 +32,4 @@ def create_account() -> Response:
     """Create an account from a preset unless it exists, and return a new session for it."""
     body = SampleAccountRequest.model_validate(request.json)
     user = create_sample_account(body.email, body.preset, body.timezone)
-    session_token = create_session_token(user)
-    return create_response(
-        SessionResponse(session_token=session_token, user=UserResponse.model_validate(user))
-    )
+    return create_session_response(user)

@@ -11,6 +11,7 @@ from margent.auth.settings import AuthSettings
 from margent.billing.settings import BillingSettings
 from margent.content.settings import ContentSettings
 from margent.exports.settings import ExportSettings
+from margent.health.settings import LinkSettings
 from margent.imports.settings import ImportSettings
 from margent.search.settings import SearchSettings
 
@@ -47,6 +48,7 @@ class Settings(BaseSettings):
     content: ContentSettings = Field(default_factory=ContentSettings)
     exports: ExportSettings = Field(default_factory=ExportSettings)
     imports: ImportSettings = Field(default_factory=ImportSettings)
+    links: LinkSettings = Field(default_factory=LinkSettings)
     search: SearchSettings = Field(default_factory=SearchSettings)
 
 

@@ -20,7 +20,9 @@ class Item(SyncedRecord):
     __tablename__ = "items"
     __table_args__ = (
         Index(None, "user_id", "revision"),
+        Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "url_hash", unique=True),
+        Index(None, "user_id", postgresql_where=text("status = 'fetching'")),
     )
     entity = "item"
 
@@ -63,7 +65,10 @@ class Item(SyncedRecord):
 
 class Highlight(SyncedRecord):
     __tablename__ = "highlights"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "revision"),
+    )
     entity = "highlight"
 
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id", ondelete="CASCADE"), index=True)

@@ -84,6 +84,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "device_id", name=op.f("pk_device_clocks")),
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("encrypted_token", sa.Text(), nullable=True),
+        sa.Column("review_choice", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("fetched_count", sa.Integer(), nullable=False),
+        sa.Column("counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("detected_source", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_import_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_index(op.f("ix_import_jobs_state"), "import_jobs", ["state"], unique=False)
+    op.create_index(op.f("ix_import_jobs_user_id"), "import_jobs", ["user_id"], unique=False)
+    op.create_table(
+        "imported_notes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_imported_notes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_imported_notes")),
+    )
+    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -128,10 +162,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
     )
     op.create_index(
+        op.f("ix_items_user_id"),
+        "items",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'fetching'"),
+    )
+    op.create_index(
+        op.f("ix_items_user_id_created_at_id"),
+        "items",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_items_user_id_revision"), "items", ["user_id", "revision"], unique=False
     )
     op.create_index(
         op.f("ix_items_user_id_url_hash"), "items", ["user_id", "url_hash"], unique=True
+    )
+    op.create_table(
+        "kindle_syncs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sync_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("highlight_count", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_kindle_syncs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_kindle_syncs")),
     )
     op.create_table(
         "linked_identities",
@@ -180,6 +241,22 @@ def upgrade() -> None:
         "reading_sessions",
         ["user_id", "revision"],
         unique=False,
+    )
+    op.create_table(
+        "reminder_deliveries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("skipped_review_time", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_reminder_deliveries_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "local_date", "channel", name=op.f("pk_reminder_deliveries")
+        ),
     )
     op.create_table(
         "review_logs",
@@ -346,6 +423,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_highlights_item_id"), "highlights", ["item_id"], unique=False)
     op.create_index(
+        op.f("ix_highlights_user_id_created_at_id"),
+        "highlights",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_highlights_user_id_revision"), "highlights", ["user_id", "revision"], unique=False
     )
     op.create_table(
@@ -446,6 +529,7 @@ def downgrade() -> None:
     )
     op.drop_table("image_assets")
     op.drop_index(op.f("ix_highlights_user_id_revision"), table_name="highlights")
+    op.drop_index(op.f("ix_highlights_user_id_created_at_id"), table_name="highlights")
     op.drop_index(op.f("ix_highlights_item_id"), table_name="highlights")
     op.drop_table("highlights")
     op.drop_index(op.f("ix_fetch_jobs_user_id"), table_name="fetch_jobs")
@@ -472,15 +556,27 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_review_logs_user_id_local_date"), table_name="review_logs")
     op.drop_index(op.f("ix_review_logs_highlight_id"), table_name="review_logs")
     op.drop_table("review_logs")
+    op.drop_table("reminder_deliveries")
     op.drop_index(op.f("ix_reading_sessions_user_id_revision"), table_name="reading_sessions")
     op.drop_table("reading_sessions")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_linked_identities_user_id"), table_name="linked_identities")
     op.drop_table("linked_identities")
+    op.drop_table("kindle_syncs")
     op.drop_index(op.f("ix_items_user_id_url_hash"), table_name="items")
     op.drop_index(op.f("ix_items_user_id_revision"), table_name="items")
+    op.drop_index(op.f("ix_items_user_id_created_at_id"), table_name="items")
+    op.drop_index(
+        op.f("ix_items_user_id"),
+        table_name="items",
+        postgresql_where=sa.text("status = 'fetching'"),
+    )
     op.drop_table("items")
+    op.drop_table("imported_notes")
+    op.drop_index(op.f("ix_import_jobs_user_id"), table_name="import_jobs")
+    op.drop_index(op.f("ix_import_jobs_state"), table_name="import_jobs")
+    op.drop_table("import_jobs")
     op.drop_table("device_clocks")
     op.drop_table("applied_changes")
     op.drop_index(op.f("ix_api_tokens_user_id"), table_name="api_tokens")
