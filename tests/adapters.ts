@@ -10,6 +10,7 @@ import { createFakeKeyboardShortcuts } from './fakes/keyboardShortcuts';
 import { createFakeNotifications } from './fakes/notifications';
 import { createFakeReaderHost } from './fakes/readerHost';
 import { createFakeShareIntake } from './fakes/shareIntake';
+import { FakeTimePicker } from './fakes/TimePicker';
 import { createFakeTokenStorage } from './fakes/tokenStorage';
 import { TEST_API_URL } from './mockApi';
 import { createMemorySqlite } from './sqlite';
@@ -21,6 +22,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
         apiUrl: TEST_API_URL,
         acquireInstanceLock: () => Promise.resolve(),
         SheetTextInput: TextInput,
+        TimePicker: FakeTimePicker,
         sqlite: createMemorySqlite(),
         billing: createFakeBilling(),
         fileSharing: createFakeFileSharing(),

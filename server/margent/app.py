@@ -43,6 +43,7 @@ DOMAINS_WITH_TASKS = (
     "auth",
     "content",
     "exports",
+    "files",
     "imports",
     "library",
     "newsletters",

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 import type { Database } from '@/services/database/database';
 import type { TableName } from '@/services/database/entities';
 
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useServices } from './useServices';
 
 type LocalQueryDefaults = Pick<UseQueryOptions, 'meta' | 'networkMode'> & { staleTime: number };
@@ -25,6 +26,8 @@ export function useLocalQuery<Data>({
     const { database } = useServices().store;
     return useQuery({
         ...getLocalQueryOptions(tables),
+        // A covered screen reads again when it regains focus, so it never delays the visible one.
+        subscribed: useIsScreenFocused(),
         ...options,
         queryFn: () => queryFn(database),
     });

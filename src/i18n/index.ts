@@ -6,6 +6,7 @@ import billing from './en/billing.json';
 import common from './en/common.json';
 import exportStrings from './en/exports.json';
 import feed from './en/feed.json';
+import fetchErrors from './en/fetchErrors.json';
 import highlights from './en/highlights.json';
 import imports from './en/imports.json';
 import library from './en/library.json';
@@ -28,6 +29,7 @@ const translation = {
     common,
     exports: exportStrings,
     feed,
+    fetchErrors,
     highlights,
     imports,
     library,

@@ -12,6 +12,7 @@ import type { ReaderHost } from './readerHost';
 import type { ShareIntake } from './shareIntake';
 import type { Sqlite } from './sqlite';
 import type { TextRecognizer } from './textRecognizer';
+import type { TimePickerProps } from './timePicker';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that differs between platforms. An entry point passes it to `registerApp`. */
@@ -22,6 +23,7 @@ export interface Adapters {
     acquireInstanceLock(onBlocked: () => void): Promise<void>;
     /** The text input that keeps a sheet above the keyboard. */
     SheetTextInput: ComponentType<TextInputProps>;
+    TimePicker: ComponentType<TimePickerProps>;
     billing: Billing;
     fileSharing: FileSharing;
     fileStorage: FileStorage;

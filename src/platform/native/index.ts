@@ -12,6 +12,7 @@ import { notifications } from './notifications';
 import { readerHost } from './readerHost';
 import { shareIntake } from './shareIntake';
 import { textRecognizer } from './textRecognizer';
+import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 
 export function createNativeAdapters(apiUrl: string): Adapters {
@@ -20,6 +21,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
         // A phone runs one instance of an app.
         acquireInstanceLock: () => Promise.resolve(),
         SheetTextInput: BottomSheetTextInput,
+        TimePicker,
         billing: unavailableBilling,
         sqlite: expoSqlite,
         fileSharing,

@@ -12,6 +12,7 @@ import { keyboardShortcuts } from './keyboardShortcuts';
 import { notifications } from './notifications';
 import { readerHost } from './readerHost';
 import { shareIntake } from './shareIntake';
+import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 
 export function createWebAdapters(apiUrl: string): Adapters {
@@ -19,6 +20,7 @@ export function createWebAdapters(apiUrl: string): Adapters {
         apiUrl,
         acquireInstanceLock,
         SheetTextInput: TextInput,
+        TimePicker,
         textRecognizer: null,
         billing: unavailableBilling,
         sqlite: expoSqlite,

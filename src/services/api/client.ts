@@ -37,7 +37,8 @@ export async function readData<Data>(
     return data;
 }
 
-async function sendRequest(request: Request): Promise<Response> {
+/** Like `fetch`, with a timeout. It rejects with ApiError or NetworkError. */
+export async function sendRequest(request: Request): Promise<Response> {
     const signal = AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
     const response = await fetch(request, { signal }).catch((error: unknown) => {
         throw new NetworkError(request.url, error);

@@ -12,6 +12,8 @@ interface Upload {
     fields?: Record<string, string>;
     /** Receives the fraction of the bytes that were sent, from 0 to 1. */
     onProgress?: (fraction: number) => void;
+    /** Aborting it ends the upload with a NetworkError. */
+    signal?: AbortSignal;
 }
 
 /** Posts `asset` as the multipart field `file`. Unlike fetch, XMLHttpRequest reports progress. */
@@ -30,7 +32,8 @@ export async function uploadFile<Body>(connection: ApiConnection, upload: Upload
         }
         request.upload.onprogress = (event) => upload.onProgress?.(event.loaded / event.total);
         request.onload = resolve;
-        request.onerror = request.ontimeout = () => reject(new NetworkError(url));
+        request.onerror = request.ontimeout = request.onabort = () => reject(new NetworkError(url));
+        upload.signal?.addEventListener('abort', () => request.abort());
         request.send(createFormData(upload));
     });
     if (request.status >= 300) {
