@@ -5,6 +5,8 @@ import unicodedata
 from hashlib import blake2b
 from urllib.parse import parse_qsl, urlencode, urlsplit
 
+from margent.library.authors import format_authors
+
 TRACKING_PARAMETER = re.compile(
     r"utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|yclid|twclid|igshid|mc_cid|mc_eid"
     r"|_hsenc|_hsmi|mkt_tok|ref_src|ref_url",
@@ -51,10 +53,11 @@ def hash_text(text: str) -> str:
 
 
 def hash_title(title: str, author: str) -> str:
-    """Hash a book's identity. The words of `author` are sorted: "Austen, Jane" is "Jane Austen"."""
-    author_words = sorted(re.findall(r"\w+", normalize_name(author)))
+    """Hash a book's identity. "Austen, Jane" is "Jane Austen", and coauthors have no order."""
+    names = re.split(r",|&| and ", normalize_name(format_authors(author)))
+    author_keys = sorted(re.sub(r"\W", "", name) for name in names)
     normalized_title = normalize_name(title).replace("’", "'")
-    return _compute_hash(f"{normalized_title}\n{' '.join(author_words)}")
+    return _compute_hash(f"{normalized_title}\n{''.join(author_keys)}")
 
 
 def _compute_hash(value: str) -> str:

@@ -29,5 +29,5 @@ def test_text_hash_ignores_whitespace():
     assert hash_text("\ufeffQuiet\u00a0 desperation\n") == hash_text("Quiet desperation")
 
 
-def test_title_hash_ignores_case_and_author_word_order():
+def test_title_hash_ignores_case_and_last_name_first():
     assert hash_title("EMMA", "Austen, Jane") == hash_title("Emma", "Jane Austen")
