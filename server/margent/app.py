@@ -58,7 +58,7 @@ def create_app(settings: Settings, adapters: Adapters) -> OpenAPI:
         info=Info(title="Margent API", version=API_VERSION),
         security_schemes=SECURITY_SCHEMES,
         validation_error_callback=raise_invalid_input,
-        doc_ui=False,
+        doc_prefix="/docs",
     )
     app.openapi_version = "3.1.0"
     app.config.update(
@@ -67,6 +67,8 @@ def create_app(settings: Settings, adapters: Adapters) -> OpenAPI:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        # The default layout loads a validation badge from swagger.io.
+        SWAGGER_CONFIG={"layout": "BaseLayout"},
     )
     db.init_app(app)
     JWTManager(app)

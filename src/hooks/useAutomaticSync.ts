@@ -46,6 +46,8 @@ export function useAutomaticSync(): void {
             syncScheduler.activity.subscribe(({ error }) => {
                 if (hasErrorCode(error, 'unauthorized')) {
                     void endSession(adapters, { shouldDeleteData: false, isExpired: true });
+                } else if (hasErrorCode(error, 'account_deleted')) {
+                    void endSession(adapters, { shouldDeleteData: true });
                 }
             }),
         [adapters, syncScheduler],
