@@ -9,6 +9,7 @@ from werkzeug.http import parse_options_header
 from margent.content.errors import FetchError, FetchErrorCode
 from margent.content.guarded_adapter import GuardedAdapter
 from margent.core.adapters import get_adapters
+from margent.core.text_decoding import decode_text
 
 MAX_BODY_BYTES = 20 * 1024**2
 MAX_REDIRECT_COUNT = 10
@@ -25,6 +26,10 @@ class HttpResponse:
     charset: str | None
     body: bytes
     """Decompressed. Empty for audio and video, which the reader streams from their source."""
+
+    @property
+    def text(self) -> str:
+        return decode_text(self.body)
 
 
 def fetch_url(

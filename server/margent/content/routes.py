@@ -4,11 +4,12 @@ from margent.auth.access import create_api_blueprint, create_public_blueprint, g
 from margent.content.captures import save_capture
 from margent.content.fetch_queue import retry_fetch
 from margent.content.images import get_image_path, get_stored_image
-from margent.content.schemas import AssetPath, CaptureRequest, ItemContentResponse, ItemIdPath
+from margent.content.schemas import AssetPath, CaptureRequest, ItemContentResponse
 from margent.content.service import get_content, get_item
 from margent.core.database import db
 from margent.core.rate_limits import limiter
 from margent.core.responses import create_response
+from margent.library.api_schemas import RecordPath
 from margent.library.schemas import ItemResponse
 
 IMAGE_RESPONSE = {
@@ -28,15 +29,15 @@ asset_blueprint = create_public_blueprint("assets", tag="Content")
 BLUEPRINTS = [blueprint, asset_blueprint]
 
 
-@blueprint.get("/items/<id>/content", responses={200: ItemContentResponse})
-def get_item_content(path: ItemIdPath) -> Response:
+@blueprint.get("/items/<uuid:id>/content", responses={200: ItemContentResponse})
+def get_item_content(path: RecordPath) -> Response:
     """Get the text, transcript and chapters of an item"""
     content = get_content(get_item(get_current_user(), path.id))
     return create_response(ItemContentResponse.model_validate(content))
 
 
-@blueprint.post("/items/<id>/retry", responses={200: ItemResponse})
-def retry_item_fetch(path: ItemIdPath) -> Response:
+@blueprint.post("/items/<uuid:id>/retry", responses={200: ItemResponse})
+def retry_item_fetch(path: RecordPath) -> Response:
     """Fetch a failed item or a missing transcript again"""
     item = get_item(get_current_user(), path.id)
     retry_fetch(item)

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from pydantic import Field
 
@@ -10,10 +9,6 @@ from margent.library.schemas import Note, SourceUrl, TagName, Title
 MAX_DURATION_SECONDS = 1000 * 3600
 
 Seconds = Annotated[float, Field(ge=0, le=MAX_DURATION_SECONDS)]
-
-
-class ItemIdPath(RequestSchema):
-    id: UUID
 
 
 class AssetPath(RequestSchema):

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic_settings import BaseSettings
 
 
@@ -8,3 +10,6 @@ class ContentSettings(BaseSettings):
     youtube_thumbnail_url: str = "https://i.ytimg.com"
     x_oembed_url: str = "https://publish.twitter.com/oembed"
     apple_podcasts_lookup_url: str = "https://itunes.apple.com/lookup"
+
+    inbound_smtp_certificate_path: Path | None = None
+    """A PEM file with a certificate chain and its key. It enables STARTTLS for inbound mail."""

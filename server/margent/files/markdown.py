@@ -3,24 +3,25 @@
 from typing import IO
 
 import frontmatter
-from charset_normalizer import from_bytes
 from frontmatter.default_handlers import YAMLHandler
 from markdown_it import MarkdownIt
+from mdit_py_plugins.footnote import footnote_plugin
 from yaml import YAMLError
 
 from margent.content.html_tree import get_text, parse_body, serialize_children
 from margent.content.readable import ReadableContent
+from margent.core.text_decoding import decode_text
 from margent.files.errors import CorruptFileError, EmptyFileError
 
-PARSER = MarkdownIt("commonmark").enable(["table", "strikethrough"])
+PARSER = MarkdownIt("commonmark").enable(["table", "strikethrough"]).use(footnote_plugin)
 
 
 def read_markdown(stream: IO[bytes]) -> ReadableContent:
     """The title is that of the front matter, or else a top-level heading that opens the file."""
-    decoded_text = from_bytes(stream.read()).best()
-    if decoded_text is None:
+    text = decode_text(stream.read())
+    if not text:
         raise CorruptFileError("The Markdown file is not text")
-    fields, markdown = _split_front_matter(str(decoded_text))
+    fields, markdown = _split_front_matter(text)
     if not markdown.strip():
         raise EmptyFileError("The Markdown file has no text")
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -12,7 +13,7 @@ class Document(Base):
     __tablename__ = "documents"
     __table_args__ = (
         Index(None, "user_id", "file_hash"),
-        Index(None, "user_id", postgresql_where=text("NOT is_extracted")),
+        Index(None, "extraction_due_at", postgresql_where=text("extraction_due_at IS NOT NULL")),
     )
 
     item_id: Mapped[UUID] = mapped_column(
@@ -22,5 +23,5 @@ class Document(Base):
     file_name: Mapped[str]
     """The name as uploaded, with its non-ASCII characters."""
     file_hash: Mapped[str]
-    is_extracted: Mapped[bool] = mapped_column(default=False)
-    """Whether reading the text and the cover has finished, successfully or not."""
+    extraction_due_at: Mapped[datetime | None]
+    """When a worker should next read the text and the cover; None once one has tried."""

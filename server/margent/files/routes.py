@@ -2,7 +2,6 @@ from flask import Response, request, send_file
 
 from margent.accounts.entitlements import require_entitlement
 from margent.auth.access import create_api_blueprint, get_current_user
-from margent.content.schemas import ItemIdPath
 from margent.content.service import get_item
 from margent.core.database import db
 from margent.core.errors import NotFoundError
@@ -11,6 +10,7 @@ from margent.core.responses import create_response
 from margent.files.schemas import FileUploadForm
 from margent.files.service import get_file_name, get_or_create_file_item
 from margent.files.validation import validate_file
+from margent.library.api_schemas import RecordPath
 from margent.library.schemas import ItemResponse
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -52,8 +52,8 @@ def upload_file(form: FileUploadForm) -> Response:
     return create_response(ItemResponse.model_validate(item), 201 if is_new else 200)
 
 
-@blueprint.get("/items/<id>/file", responses={200: FILE_RESPONSE})
-def get_item_file(path: ItemIdPath) -> Response:
+@blueprint.get("/items/<uuid:id>/file", responses={200: FILE_RESPONSE})
+def get_item_file(path: RecordPath) -> Response:
     """Download the file of an item, whole or by range"""
     item = get_item(get_current_user(), path.id)
     if item.file_key is None or item.file_format is None:

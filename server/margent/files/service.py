@@ -12,6 +12,7 @@ from sqlalchemy import select
 
 from margent.accounts.models import User
 from margent.content.service import select_missing_metadata, store_content
+from margent.core.clock import get_current_time
 from margent.core.database import db
 from margent.core.file_storage import build_item_file_key, prepare_file_path
 from margent.files.models import Document
@@ -66,7 +67,8 @@ def attach_file(item: Item, file: ValidatedFile) -> None:
     update_record(item, values)
     if file.content is not None:
         store_content(item, file.content)
-        document.is_extracted = file.format == "markdown"
+    if file.content is None or file.format != "markdown":
+        document.extraction_due_at = get_current_time()
 
 
 def get_file_name(item: Item) -> str:

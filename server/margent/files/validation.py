@@ -27,6 +27,7 @@ FORMATS_BY_SUFFIX: dict[str, FileFormat] = {
 # A longer Markdown file is converted by a worker, and has status "fetching" until then.
 MAX_INLINE_MARKDOWN_BYTES = 256 * 1024
 CHUNK_BYTES = 1024**2
+HEADER_BYTES = 100
 
 
 @dataclass(frozen=True)
@@ -75,14 +76,20 @@ def validate_file(stream: IO[bytes], file_name: str) -> ValidatedFile:
     return ValidatedFile(stream, name, file_format, size, _hash_stream(stream), content)
 
 
+def detect_binary_format(header: bytes) -> FileFormat | None:
+    """Recognize an ePub or PDF by the first HEADER_BYTES of its content."""
+    if header.startswith(b"%PDF-"):
+        return "pdf"
+    if header.startswith(b"PK") and b"application/epub+zip" in header[:HEADER_BYTES]:
+        return "epub"
+    return None
+
+
 def _detect_format(stream: IO[bytes], file_name: str) -> FileFormat:
     """Content decides before the suffix, which a file from a link or another app may lack."""
     stream.seek(0)
-    header = stream.read(100)
-    if header.startswith(b"%PDF-"):
-        return "pdf"
-    if header.startswith(b"PK") and b"application/epub+zip" in header:
-        return "epub"
+    if binary_format := detect_binary_format(stream.read(HEADER_BYTES)):
+        return binary_format
     suffix = PurePosixPath(file_name).suffix.lower()
     if suffix not in FORMATS_BY_SUFFIX:
         raise UnsupportedFileError(f"The file must be ePub, PDF or Markdown, got suffix {suffix!r}")

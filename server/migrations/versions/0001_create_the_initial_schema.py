@@ -74,6 +74,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_applied_changes")),
     )
     op.create_table(
+        "blocked_senders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocked_senders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_senders")),
+        sa.UniqueConstraint("user_id", "address", name=op.f("uq_blocked_senders_user_id_address")),
+    )
+    op.create_table(
         "device_clocks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
@@ -116,6 +127,42 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_imported_notes_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_imported_notes")),
+    )
+    op.create_table(
+        "inbound_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_hash", sa.Text(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("raw_message", sa.LargeBinary(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inbound_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_emails")),
+        sa.UniqueConstraint(
+            "user_id", "message_hash", name=op.f("uq_inbound_emails_user_id_message_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_inbound_emails_received_at"), "inbound_emails", ["received_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inbound_emails_user_id"),
+        "inbound_emails",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("raw_message IS NOT NULL"),
+    )
+    op.create_table(
+        "index_cursors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("model_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_index_cursors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_index_cursors")),
     )
     op.create_table(
         "items",
@@ -352,7 +399,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("file_hash", sa.Text(), nullable=False),
-        sa.Column("is_extracted", sa.Boolean(), nullable=False),
+        sa.Column("extraction_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["item_id"], ["items.id"], name=op.f("fk_documents_item_id"), ondelete="CASCADE"
         ),
@@ -362,11 +409,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("item_id", name=op.f("pk_documents")),
     )
     op.create_index(
-        op.f("ix_documents_user_id"),
+        op.f("ix_documents_extraction_due_at"),
         "documents",
-        ["user_id"],
+        ["extraction_due_at"],
         unique=False,
-        postgresql_where=sa.text("NOT is_extracted"),
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_documents_user_id_file_hash"), "documents", ["user_id", "file_hash"], unique=False
@@ -479,6 +526,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_item_contents_user_id"), "item_contents", ["user_id"], unique=False)
     op.create_table(
+        "passages",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("highlight_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("content_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("model_id", sa.Text(), nullable=False),
+        sa.Column("embedding", sa.LargeBinary(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["highlight_id"],
+            ["highlights.id"],
+            name=op.f("fk_passages_highlight_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_passages_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passages")),
+    )
+    op.create_index(op.f("ix_passages_highlight_id"), "passages", ["highlight_id"], unique=False)
+    op.create_index(op.f("ix_passages_item_id_kind"), "passages", ["item_id", "kind"], unique=False)
+    op.create_index(op.f("ix_passages_user_id_kind"), "passages", ["user_id", "kind"], unique=False)
+    op.create_table(
         "review_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -518,6 +594,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_review_cards_user_id_revision"), table_name="review_cards")
     op.drop_index(op.f("ix_review_cards_user_id_due_at"), table_name="review_cards")
     op.drop_table("review_cards")
+    op.drop_index(op.f("ix_passages_user_id_kind"), table_name="passages")
+    op.drop_index(op.f("ix_passages_item_id_kind"), table_name="passages")
+    op.drop_index(op.f("ix_passages_highlight_id"), table_name="passages")
+    op.drop_table("passages")
     op.drop_index(op.f("ix_item_contents_user_id"), table_name="item_contents")
     op.drop_table("item_contents")
     op.drop_index(op.f("ix_image_assets_user_id"), table_name="image_assets")
@@ -536,9 +616,9 @@ def downgrade() -> None:
     op.drop_table("fetch_jobs")
     op.drop_index(op.f("ix_documents_user_id_file_hash"), table_name="documents")
     op.drop_index(
-        op.f("ix_documents_user_id"),
+        op.f("ix_documents_extraction_due_at"),
         table_name="documents",
-        postgresql_where=sa.text("NOT is_extracted"),
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
     )
     op.drop_table("documents")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
@@ -573,11 +653,20 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'fetching'"),
     )
     op.drop_table("items")
+    op.drop_table("index_cursors")
+    op.drop_index(
+        op.f("ix_inbound_emails_user_id"),
+        table_name="inbound_emails",
+        postgresql_where=sa.text("raw_message IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_inbound_emails_received_at"), table_name="inbound_emails")
+    op.drop_table("inbound_emails")
     op.drop_table("imported_notes")
     op.drop_index(op.f("ix_import_jobs_user_id"), table_name="import_jobs")
     op.drop_index(op.f("ix_import_jobs_state"), table_name="import_jobs")
     op.drop_table("import_jobs")
     op.drop_table("device_clocks")
+    op.drop_table("blocked_senders")
     op.drop_table("applied_changes")
     op.drop_index(op.f("ix_api_tokens_user_id"), table_name="api_tokens")
     op.drop_table("api_tokens")

@@ -1,0 +1,1 @@
+"""Parses captions and merges them into paragraphs."""

@@ -1,0 +1,1 @@
+"""YouTube videos, through its undocumented player API and watch page."""
