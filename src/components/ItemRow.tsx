@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 
 import type { ItemSummary } from '@/services/database/itemRepository';
-import { getItemSource, getItemTitle } from '@/utils/itemLabels';
+import { getItemSource, getItemTitle, isLinkOnly } from '@/utils/itemLabels';
 
 import { Box } from './Box';
 import { FetchingLabel } from './FetchingLabel';
@@ -62,7 +62,7 @@ export const ItemRow: FC<ItemRowProps> = ({ item, trailing, ...pressableProps })
                     {item.status === 'fetching' && <FetchingLabel />}
                     {item.status === 'failed' && (
                         <Text variant="labelMedium" color="error">
-                            {t('library.row.failed')}
+                            {t(isLinkOnly(item) ? 'library.row.linkOnly' : 'library.row.failed')}
                         </Text>
                     )}
                     {item.status === 'ready' && (

@@ -9,7 +9,7 @@ import { useTags } from '@/hooks/useTags';
 import { describeLengthError } from '@/i18n/describeLengthError';
 import maxLengths from '@/services/api/maxLengths.json';
 import { findOrCreateTag } from '@/services/database/tagRepository';
-import { normalizeTagName } from '@/utils/tagNames';
+import { filterTags, normalizeTagName } from '@/utils/tagNames';
 
 import { ActionButton } from './ActionButton';
 import { ChoiceChip } from './ChoiceChip';
@@ -42,7 +42,7 @@ export const TagPicker: FC<TagSelectionProps & { onDone: () => void }> = ({
     const name = normalizeTagName(text);
     const errorMessage = describeLengthError(name, { maxLength: maxLengths.tagName });
     const isValid = name !== '' && errorMessage === null;
-    const matchingTags = tags.filter((tag) => tag.name.toLowerCase().includes(name.toLowerCase()));
+    const matchingTags = filterTags(tags, name);
     const hasExactMatch = matchingTags.some((tag) => tag.name.length === name.length);
 
     const handleSubmit = (): void => {

@@ -15,6 +15,9 @@ export function useItemContent(item: Item): UseQueryResult<ItemContent> {
         queryKey: ['itemContent', item.id, item.contentUpdatedAt],
         queryFn: () => downloadManager.openContent(item),
         enabled: item.contentUpdatedAt !== null,
+        // The open version stays on screen while a newer one of the same item loads.
+        placeholderData: (content, query) =>
+            query?.queryKey.includes(item.id) ? content : undefined,
         retry: false,
         staleTime: Infinity,
         // A cached result would refer to files that the user can remove.

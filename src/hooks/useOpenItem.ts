@@ -10,8 +10,9 @@ export function useOpenItem(): (item: OpenableItem) => void {
     const navigation = useNavigation();
     return useCallback(
         ({ id: itemId, status, hasContent }) => {
+            // `pop` returns to a reader that is already in the stack, instead of mounting a second.
             if (status === 'ready' && !hasContent) navigation.navigate('ItemDetail', { itemId });
-            else navigation.navigate('Reader', { itemId });
+            else navigation.navigate('Reader', { itemId }, { pop: true });
         },
         [navigation],
     );

@@ -10,7 +10,7 @@ export function useRetryFetch(): UseMutationResult<void, Error, string> {
     const { api, syncScheduler } = useServices();
     return useMutation({
         async mutationFn(itemId) {
-            await api.POST('/items/{itemId}/retry', { params: { path: { itemId } } });
+            await api.POST('/items/{id}/retry', { params: { path: { id: itemId } } });
             await syncScheduler.requestSync();
         },
         onError: (error) => showErrorToast(describeRequestError(error)),

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { Item } from '@/services/api/types';
 
 const WORDS_PER_MINUTE = 238;
+const MAX_FETCH_FAILURE_COUNT = 3;
 const URL_PREFIX = /^https?:\/\/(www\.)?/i;
 
 /** The title, or else the URL without its scheme. */
@@ -19,6 +20,11 @@ export function getItemSource(item: Pick<Item, 'type' | 'author' | 'sourceUrl'>)
     const hostName = getHostName(item.sourceUrl ?? '');
     const source = item.type === 'article' ? hostName || item.author : item.author || hostName;
     return source || t(`library.types.${item.type}`);
+}
+
+/** Whether fetching has failed so often that the server keeps only the URL of `item`. */
+export function isLinkOnly(item: Pick<Item, 'fetchFailureCount'>): boolean {
+    return item.fetchFailureCount >= MAX_FETCH_FAILURE_COUNT;
 }
 
 /** "7 min" or "2 h 5 min" for the unread part of `item`, or null if its length is unknown. */

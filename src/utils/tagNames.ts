@@ -5,3 +5,9 @@ export function normalizeTagName(text: string): string {
         .replace(/\s+/g, ' ')
         .trim();
 }
+
+/** Returns the `tags` whose name contains `text`, ignoring case. */
+export function filterTags<Tag extends { name: string }>(tags: Tag[], text: string): Tag[] {
+    const searchText = normalizeTagName(text).toLowerCase();
+    return tags.filter((tag) => tag.name.toLowerCase().includes(searchText));
+}

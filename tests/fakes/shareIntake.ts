@@ -1,5 +1,6 @@
 import type { ShareIntake } from '@/platform/shareIntake';
 
-export function createFakeShareIntake(): ShareIntake {
-    return {};
+/** A test shares a text by pushing it onto `sharedTexts`. */
+export function createFakeShareIntake(sharedTexts: string[] = []): ShareIntake {
+    return { takeSharedTexts: () => sharedTexts.splice(0) };
 }

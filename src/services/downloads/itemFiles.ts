@@ -60,8 +60,8 @@ export function createItemFiles(
             return { ...(JSON.parse(text) as ContentResponse), filePath: getFilePath(item) };
         },
         async fetchContent(item) {
-            const params = { path: { itemId: item.id } };
-            const response = await readData(api.GET('/items/{itemId}/content', { params }));
+            const params = { path: { id: item.id } };
+            const response = await readData(api.GET('/items/{id}/content', { params }));
             const filePath = await findMissingFilePath(item);
             if (filePath) await fetchFile(item, filePath);
             await fileStorage.writeFile(getTextPath(item), JSON.stringify(response));

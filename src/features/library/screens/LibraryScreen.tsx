@@ -1,34 +1,74 @@
-import { FlashList } from '@shopify/flash-list';
-import type { FC } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemRow } from '@/components/ItemRow';
+import { Box } from '@/components/Box';
 import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { Screen } from '@/components/Screen';
-import { useOpenItem } from '@/hooks/useOpenItem';
-import { getPagingProps, usePagedLocalQuery } from '@/hooks/usePagedLocalQuery';
+import { StreakBadge } from '@/features/review/components/StreakBadge';
+import { UploadBanner } from '@/features/uploads/components/UploadBanner';
+import { useUploadQueue } from '@/features/uploads/hooks/useUploadQueue';
+import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { useHasCompletedFirstSync } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { formatLongDate } from '@/i18n/formatDate';
-import { ITEM_SUMMARY_TABLES } from '@/services/database/itemRepository';
 
-import { listLibraryItems } from '../libraryRepository';
+import { AddButton } from '../components/AddButton';
+import { AddSheet } from '../components/AddSheet';
+import { FilteredItems } from '../components/FilteredItems';
+import { useIsLibraryEmpty } from '../hooks/useLibraryQueries';
+import { useSaveLink } from '../hooks/useSaveLink';
+import type { LibraryFilter } from '../libraryRepository';
+
+/** The filter under which a new item is the first row. */
+const DEFAULT_FILTER: LibraryFilter = { tab: 'inbox', type: null, order: 'newest' };
 
 export const LibraryScreen: FC = () => {
     const { t } = useTranslation();
-    const openItem = useOpenItem();
-    const query = usePagedLocalQuery({
-        queryKey: ['libraryItems'],
-        tables: ITEM_SUMMARY_TABLES,
-        queryFn: (database, page) =>
-            listLibraryItems(database, { tab: 'inbox', type: null, order: 'newest' }, page),
-    });
+    const today = useToday();
+    const [filter, setFilter] = useState(DEFAULT_FILTER);
+    const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+    const isLibraryEmpty = useIsLibraryEmpty();
+    const hasCompletedFirstSync = useHasCompletedFirstSync();
+    const runIfEntitled = useEntitlementGuard();
+    const saveLink = useSaveLink();
+    const { assets, pickFiles, removeAsset } = useUploadQueue();
+    const [uploadingAsset] = assets;
+
+    const handleAdd = (): void => runIfEntitled(() => setIsAddSheetOpen(true));
+    const handleSaveLink = (url: string): void => {
+        setFilter({ ...DEFAULT_FILTER });
+        saveLink(url);
+    };
+    const handleChooseFile = (): void => {
+        setFilter({ ...DEFAULT_FILTER });
+        pickFiles();
+    };
+
     return (
         <Screen>
-            <LargeTitleBar overline={formatLongDate(useToday())} title={t('common.tabs.Library')} />
-            <FlashList
-                data={query.data}
-                renderItem={({ item }) => <ItemRow item={item} onPress={() => openItem(item)} />}
-                {...getPagingProps(query)}
+            <LargeTitleBar
+                overline={formatLongDate(today)}
+                title={t('common.tabs.Library')}
+                trailing={<StreakBadge />}
+            />
+            {uploadingAsset && (
+                <Box paddingHorizontal="xl" paddingBottom="s">
+                    <UploadBanner
+                        key={uploadingAsset.uri}
+                        asset={uploadingAsset}
+                        waitingCount={assets.length - 1}
+                        onFinish={() => removeAsset(uploadingAsset)}
+                    />
+                </Box>
+            )}
+            <FilteredItems filter={filter} onFilterChange={setFilter} onAdd={handleAdd} />
+            {/* "Nothing saved yet" has its own Add button. */}
+            {!(isLibraryEmpty && hasCompletedFirstSync) && <AddButton onPress={handleAdd} />}
+            <AddSheet
+                isOpen={isAddSheetOpen}
+                onSaveLink={handleSaveLink}
+                onChooseFile={handleChooseFile}
+                onClose={() => setIsAddSheetOpen(false)}
             />
         </Screen>
     );

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { InlineBanner } from '@/components/InlineBanner';
+import { ModalSheet } from '@/components/ModalSheet';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { AddOption } from './AddOption';
+import { LinkForm } from './LinkForm';
+
+interface AddSheetProps {
+    isOpen: boolean;
+    onSaveLink: (url: string) => void;
+    onChooseFile: () => void;
+    onClose: () => void;
+}
+
+/** The ways to add to the library. Choosing one closes the sheet. */
+export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, onClose }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isOnline = useIsOnline();
+    const handleChoice = (action: () => void): void => {
+        onClose();
+        action();
+    };
+
+    return (
+        <ModalSheet isOpen={isOpen} title={t('library.add.title')} onClose={onClose}>
+            {!isOnline && (
+                <InlineBanner
+                    icon={CloudOff}
+                    title={t('library.add.offlineTitle')}
+                    detail={t('library.add.offlineDetail')}
+                />
+            )}
+            <LinkForm onSubmit={(url) => handleChoice(() => onSaveLink(url))} />
+            <Row gap="m" paddingVertical="xs">
+                <Box flex={1} height={1} backgroundColor="outlineVariant" />
+                <Text variant="labelSmall" color="onSurfaceMuted">
+                    {t('library.add.or')}
+                </Text>
+                <Box flex={1} height={1} backgroundColor="outlineVariant" />
+            </Row>
+            <Row gap="m" alignItems="stretch">
+                <AddOption
+                    layout="tile"
+                    icon={FileUp}
+                    iconBackground="highlightBlue"
+                    label={t('library.add.file')}
+                    detail={t('library.add.fileDetail')}
+                    isDisabled={!isOnline}
+                    onPress={() => handleChoice(onChooseFile)}
+                />
+                <AddOption
+                    layout="tile"
+                    icon={ScanText}
+                    iconBackground="highlightYellow"
+                    label={t('library.add.scan')}
+                    detail={t('library.add.scanDetail')}
+                    onPress={() => handleChoice(() => navigation.navigate('Scan', {}))}
+                />
+            </Row>
+            <AddOption
+                layout="row"
+                icon={Download}
+                label={t('library.add.import')}
+                detail={t('library.add.importDetail')}
+                onPress={() => handleChoice(() => navigation.navigate('Import'))}
+            />
+        </ModalSheet>
+    );
+};

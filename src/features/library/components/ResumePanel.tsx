@@ -1,0 +1,69 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { FeaturedPanel } from '@/components/FeaturedPanel';
+import { Icon } from '@/components/Icon';
+import { ItemCover } from '@/components/ItemCover';
+import { PressableBox } from '@/components/PressableBox';
+import { ProgressLine } from '@/components/ProgressLine';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import { formatRemainingTime, getItemTitle } from '@/utils/itemLabels';
+
+import { useItemInProgress } from '../hooks/useLibraryQueries';
+
+const COVER_WIDTH = 96;
+
+/** The item that the user was last reading. It renders nothing when none is in progress. */
+export const ResumePanel: FC = () => {
+    const { t } = useTranslation();
+    const item = useItemInProgress();
+    const openItem = useOpenItem();
+    if (!item) return null;
+
+    const time = formatRemainingTime(item);
+    return (
+        <PressableBox onPress={() => openItem(item)} marginTop="xs" marginBottom="s">
+            <FeaturedPanel minHeight={140} paddingVertical="l">
+                <Box
+                    position="absolute"
+                    right={20}
+                    bottom={-18}
+                    style={{ transform: [{ rotate: '8deg' }] }}
+                >
+                    <ItemCover source={item} width={COVER_WIDTH} />
+                </Box>
+                <Box flexGrow={1} gap="xs" style={{ marginRight: COVER_WIDTH + 12 }}>
+                    <Text variant="overline" color="brand">
+                        {t('library.continueReading')}
+                    </Text>
+                    <Text variant="titleLarge" color="onFeatured" numberOfLines={2} flexGrow={1}>
+                        {getItemTitle(item)}
+                    </Text>
+                    <Row gap="s" marginTop="xs">
+                        <Box
+                            width={28}
+                            height={28}
+                            borderRadius="round"
+                            backgroundColor="brand"
+                            alignItems="center"
+                            justifyContent="center"
+                        >
+                            <Icon icon={ArrowRight} size={16} color="onBrand" strokeWidth={2.2} />
+                        </Box>
+                        <Box flex={1} minWidth={24} maxWidth={64}>
+                            <ProgressLine fraction={item.progress} isOnFeatured />
+                        </Box>
+                        <Text variant="labelSmall" color="onFeaturedMuted" flexShrink={1}>
+                            {t('library.percent', { percent: Math.round(item.progress * 100) })}
+                            {time && ` · ${t('library.timeLeft', { time })}`}
+                        </Text>
+                    </Row>
+                </Box>
+            </FeaturedPanel>
+        </PressableBox>
+    );
+};

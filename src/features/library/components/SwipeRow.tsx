@@ -1,0 +1,108 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { type FC, type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+    clamp,
+    useAnimatedStyle,
+    useSharedValue,
+    withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Box } from '@/components/Box';
+import { Row } from '@/components/Row';
+import { playHaptic } from '@/services/haptics';
+
+import { SWIPE_BUTTON_WIDTH } from './SwipeButton';
+
+const OPEN_OFFSET = 2 * SWIPE_BUTTON_WIDTH;
+const ACTIVATION_DISTANCE = 12;
+// A release settles where the row would be after this time at its current velocity.
+const PROJECTION_SECONDS = 0.1;
+const SPRING = { damping: 20, stiffness: 220, mass: 0.6, overshootClamping: true };
+
+interface SwipeRowProps extends PropsWithChildren {
+    /** Identifies the content. When a recycled cell gets another, it closes without animation. */
+    rowKey: string;
+    /** Two SwipeButtons each. */
+    leading: ReactNode;
+    trailing: ReactNode;
+    isOpen: boolean;
+    onOpenChange: (isOpen: boolean) => void;
+}
+
+/**
+ * Reveals buttons on both sides of a row. ReanimatedSwipeable does not fit: its invisible trailing
+ * layer covers the leading buttons, and it mounts the buttons of every row.
+ */
+export const SwipeRow: FC<SwipeRowProps> = ({
+    rowKey,
+    leading,
+    trailing,
+    isOpen,
+    onOpenChange,
+    children,
+}) => {
+    const offset = useSharedValue(0);
+    const style = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+    const [hasButtons, setHasButtons] = useRecyclingState(false, [rowKey]);
+
+    useLayoutEffect(() => offset.set(0), [offset, rowKey]);
+    useEffect(() => {
+        if (isOpen || !hasButtons) return;
+        offset.set(
+            withSpring(0, SPRING, (isFinished) => {
+                if (isFinished) scheduleOnRN(setHasButtons, false);
+            }),
+        );
+    }, [hasButtons, isOpen, offset, setHasButtons]);
+
+    const handleStart = (): void => {
+        setHasButtons(true);
+        onOpenChange(true);
+    };
+    const gesture = Gesture.Pan()
+        .withTestId(`swipe-${rowKey}`)
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(handleStart))
+        .onChange(({ changeX }) =>
+            offset.set(clamp(offset.get() + changeX, -OPEN_OFFSET, OPEN_OFFSET)),
+        )
+        .onEnd(({ velocityX }) => {
+            const direction = Math.sign(offset.get());
+            const distance = direction * (offset.get() + velocityX * PROJECTION_SECONDS);
+            if (distance > OPEN_OFFSET / 2) {
+                offset.set(withSpring(direction * OPEN_OFFSET, SPRING));
+                scheduleOnRN(playHaptic, 'impact');
+            } else {
+                scheduleOnRN(onOpenChange, false);
+            }
+        });
+
+    return (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+            <Box overflow="hidden" collapsable={false}>
+                {hasButtons && (
+                    <Row alignItems="stretch" style={StyleSheet.absoluteFill}>
+                        {leading}
+                        <Box flex={1} />
+                        {trailing}
+                    </Row>
+                )}
+                <Animated.View style={style}>
+                    <Box backgroundColor={hasButtons ? 'surface' : 'background'}>{children}</Box>
+                    {hasButtons && (
+                        <Pressable
+                            aria-hidden
+                            tabIndex={-1}
+                            style={StyleSheet.absoluteFill}
+                            onPress={() => onOpenChange(false)}
+                        />
+                    )}
+                </Animated.View>
+            </Box>
+        </GestureDetector>
+    );
+};
