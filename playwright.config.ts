@@ -35,10 +35,12 @@ export default defineConfig({
     ],
     webServer: [
         {
-            command: 'poetry -C server run python -m dev --temporary --only api worker mailbox',
+            command:
+                'poetry -C server run python -m dev --temporary --only api worker inbound-mail mailbox',
             url: `${API_URL}/health`,
             env: { API_PORT: String(API_PORT), WEB_URL },
             timeout: 180_000,
+            stdout: 'pipe',
             gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
         },
         {

@@ -20,6 +20,10 @@ CELERY_COMMAND = "celery --quiet --app dev.wsgi:celery_app"
 PROCESS_COMMANDS = {
     "api": "gunicorn dev.wsgi:app --bind $API_HOST:$API_PORT --log-level warning",
     "worker": f"{CELERY_COMMAND} worker --concurrency 2 --without-mingle --without-gossip",
+    # It never takes bulk tasks, so a link that was just saved does not wait behind an import.
+    "priority-worker": f"{CELERY_COMMAND} worker --concurrency 1 --without-mingle --without-gossip"
+    " --queues default,email --hostname priority@%h",
+    "inbound-mail": "flask --app dev.wsgi newsletters receive",
     "beat": f'{CELERY_COMMAND} beat --schedule "$FILE_DIRECTORY/beat-schedule"',
     "mailbox": "dev.mailbox",
 }

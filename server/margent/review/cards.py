@@ -8,11 +8,19 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from margent.accounts.models import User
+from margent.core.clock import UNIX_EPOCH
 from margent.core.database import db
 from margent.review.models import INITIAL_EASE, INITIAL_INTERVAL_DAYS, ReviewCard, ReviewLog
 from margent.review.schemas import ReviewLogCreate
 from margent.sync.lookup import find_record
-from margent.sync.records import Edit, add_record, delete_record, update_record
+from margent.sync.records import (
+    Edit,
+    add_record,
+    assign_revision,
+    delete_record,
+    select_newer_fields,
+    update_record,
+)
 
 
 def compute_first_due_time(saved_at: datetime, timezone: str) -> datetime:
@@ -26,24 +34,33 @@ def create_card(user: User, highlight_id: UUID, saved_at: datetime) -> None:
 
 
 def create_review_log(user: User, log_id: UUID, fields: ReviewLogCreate, edit: Edit) -> None:
+    """Store a grade. Its card takes the whole schedule from it, unless it has a later grade."""
     log = ReviewLog(**fields.model_dump(), id=log_id, user_id=user.id, created_at=edit.time)
-    add_record(log)
-    _refresh_card(log)
+    # Unlike add_record, this does not flush, so one statement inserts all grades of a batch.
+    assign_revision(log, ReviewLogCreate.model_fields)
+    db.session.add(log)
+    if card := _find_scheduled_card(log):
+        update_record(card, select_newer_fields(card, _get_schedule(log), edit), edit)
 
 
 def delete_review_log(log: ReviewLog, edit: Edit) -> None:
+    """Undo a grade. Its card returns to the latest remaining grade, or back to new."""
     delete_record(log, edit)
-    _refresh_card(log)
-
-
-def _refresh_card(changed_log: ReviewLog) -> None:
-    """Set the card of `changed_log` from its latest undeleted grade, or back to new."""
-    if changed_log.is_practice:
-        return
-    card = find_record(ReviewCard, changed_log.user_id, changed_log.highlight_id)
+    card = _find_scheduled_card(log)
     if card is None:
         return
-    latest_log = db.session.scalar(
+    if latest_log := _find_latest_log(card):
+        update_record(card, _get_schedule(latest_log), Edit(latest_log.created_at))
+    else:
+        update_record(card, _get_initial_schedule(card), Edit(UNIX_EPOCH))
+
+
+def _find_scheduled_card(log: ReviewLog) -> ReviewCard | None:
+    return None if log.is_practice else find_record(ReviewCard, log.user_id, log.highlight_id)
+
+
+def _find_latest_log(card: ReviewCard) -> ReviewLog | None:
+    return db.session.scalar(
         select(ReviewLog)
         .where(
             ReviewLog.highlight_id == card.id,
@@ -54,7 +71,6 @@ def _refresh_card(changed_log: ReviewLog) -> None:
         .order_by(ReviewLog.created_at.desc(), ReviewLog.revision.desc())
         .limit(1)
     )
-    update_record(card, _get_schedule(latest_log) if latest_log else _get_initial_schedule(card))
 
 
 def _get_schedule(log: ReviewLog) -> dict[str, Any]:

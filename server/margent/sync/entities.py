@@ -22,6 +22,9 @@ from margent.review.models import ReviewCard, ReviewLog
 from margent.sync.models import SyncedRecord
 from margent.sync.records import Edit, delete_record, merge_fields
 
+RecordKey = tuple[str, UUID]
+"""An entity name and a record id."""
+
 
 @dataclass(frozen=True)
 class CreateOperation:

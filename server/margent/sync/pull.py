@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, func, literal, select, union_all
 
 from margent.core.database import db
 from margent.library.models import Highlight, Item
-from margent.sync.entities import ENTITIES
+from margent.sync.entities import ENTITIES, RecordKey
 from margent.sync.models import Tombstone
 
 MAX_PAGE_RECORD_COUNT = 2000
@@ -22,8 +22,6 @@ TEXT_SIZES: dict[str, ColumnElement[int]] = {
     + func.octet_length(Highlight.note)
     + func.octet_length(Highlight.anchor),
 }
-
-RecordKey = tuple[str, UUID]
 
 
 class RecordFields(TypedDict):

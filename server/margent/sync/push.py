@@ -1,7 +1,7 @@
-"""Application of a device's changes."""
+"""Application of the changes in one request, each at most once."""
 
 import logging
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -9,45 +9,36 @@ from sqlalchemy import select
 from sqlalchemy.exc import DataError, IntegrityError
 
 from margent.accounts.models import User
-from margent.core.clock import get_current_time
+from margent.core.clock import UNIX_EPOCH, get_current_time
 from margent.core.database import db
 from margent.core.errors import ApiError, InvalidInputError, convert_validation_error
 from margent.core.schemas import ErrorResponse
-from margent.sync.entities import ENTITIES
-from margent.sync.lookup import find_record, get_merge_target, get_record, require_not_purged
+from margent.sync.changes import TimedChange, apply_changes
 from margent.sync.models import AppliedChange, DeviceClock
 from margent.sync.records import Edit, lock_user
 from margent.sync.schemas import Change, ChangeResult, SyncRequest
-
-UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 logger = logging.getLogger(__name__)
 
 
 def push_changes(user: User, request: SyncRequest) -> list[ChangeResult]:
-    """Apply `request.changes` in order, each at most once, and commit."""
+    """Apply `request.changes` in order and commit. A change that fails leaves the others intact."""
     received_at = get_current_time()
     lock_user(user.id)
     clock = _get_device_clock(user.id, request.device_id)
-    applied_ids = _find_applied_ids(user.id, request.changes)
 
-    results = []
-    for change in request.changes:
-        if change.id in applied_ids:
-            results.append(ChangeResult(id=change.id, status="applied"))
-            continue
+    timed_changes = []
+    for change in _select_unapplied_changes(user.id, request.changes):
         clock.min_edited_at = compute_edit_time(
             change.created_at, request.sent_at, received_at, clock.min_edited_at
         )
-        result = _try_change(user, change, Edit(clock.min_edited_at, request.device_id))
-        if result.status == "applied":
-            applied_ids.add(change.id)
-        results.append(result)
-
+        timed_changes.append(TimedChange(change, Edit(clock.min_edited_at, request.device_id)))
     if not request.has_more_changes:
         clock.min_edited_at = max(clock.min_edited_at, received_at)
+
+    errors = _apply_valid_changes(user, timed_changes)
     db.session.commit()
-    return results
+    return [_build_result(change, errors.get(change.id)) for change in request.changes]
 
 
 def compute_edit_time(
@@ -70,54 +61,47 @@ def _get_device_clock(user_id: UUID, device_id: str) -> DeviceClock:
     return clock
 
 
-def _find_applied_ids(user_id: UUID, changes: list[Change]) -> set[UUID]:
+def _select_unapplied_changes(user_id: UUID, changes: list[Change]) -> list[Change]:
     if not changes:
-        return set()
+        return []
+    changes_by_id = {change.id: change for change in changes}
     statement = select(AppliedChange.id).where(
-        AppliedChange.user_id == user_id, AppliedChange.id.in_(change.id for change in changes)
+        AppliedChange.user_id == user_id, AppliedChange.id.in_(list(changes_by_id))
     )
-    return set(db.session.scalars(statement))
+    applied_ids = set(db.session.scalars(statement))
+    return [change for change in changes_by_id.values() if change.id not in applied_ids]
 
 
-def _try_change(user: User, change: Change, edit: Edit) -> ChangeResult:
-    """Apply `change` in a savepoint, so that its failure leaves the other changes intact."""
+def _apply_valid_changes(user: User, timed_changes: list[TimedChange]) -> dict[UUID, ApiError]:
+    """Apply the changes that can be applied, and return the errors of the others by change id.
+
+    One savepoint for the whole batch needs far fewer statements. Only if that fails does each
+    change get its own.
+    """
+    if not timed_changes or _apply_in_savepoint(user, timed_changes) is None:
+        return {}
+    return {
+        timed_change.change.id: error
+        for timed_change in timed_changes
+        if (error := _apply_in_savepoint(user, [timed_change]))
+    }
+
+
+def _apply_in_savepoint(user: User, timed_changes: list[TimedChange]) -> ApiError | None:
     try:
         with db.session.begin_nested():
-            _apply_change(user, change, edit)
-            db.session.add(AppliedChange(user_id=user.id, id=change.id))
+            apply_changes(user, timed_changes)
     except ApiError as error:
-        return _reject_change(change, error)
+        return error
     except ValidationError as error:
-        return _reject_change(change, convert_validation_error(error))
-    except (DataError, IntegrityError):
-        logger.warning("The database refused change %s of entity %r", change.id, change.entity)
-        return _reject_change(change, InvalidInputError("payload violates a database constraint"))
-    return ChangeResult(id=change.id, status="applied")
+        return convert_validation_error(error)
+    except (DataError, IntegrityError) as error:
+        logger.warning("The database refused a change: %s", type(error.orig).__name__)
+        return InvalidInputError("payload violates a database constraint")
+    return None
 
 
-def _reject_change(change: Change, error: ApiError) -> ChangeResult:
-    details = ErrorResponse(code=error.code, message=error.message)
-    return ChangeResult(id=change.id, status="rejected", error=details)
-
-
-def _apply_change(user: User, change: Change, edit: Edit) -> None:
-    entity = ENTITIES.get(change.entity)
-    if entity is None:
-        raise InvalidInputError(f"entity must be one of {list(ENTITIES)}, got {change.entity!r}")
-
-    if change.op == "create" and entity.create:
-        fields = entity.create.schema.model_validate(change.payload)
-        # After a backup is restored, several devices upload the same record.
-        if find_record(entity.model, user.id, change.entity_id) is None:
-            require_not_purged(entity.model, user.id, change.entity_id)
-            entity.create.apply(user, change.entity_id, fields, edit)
-    elif change.op == "update" and entity.update:
-        fields = entity.update.schema.model_validate(change.payload)
-        record = get_merge_target(get_record(entity.model, user.id, change.entity_id))
-        entity.update.apply(record, fields, edit)
-    elif change.op == "delete" and entity.delete:
-        # A delete is not redirected to a merge target, and succeeds for an absent record.
-        if existing_record := find_record(entity.model, user.id, change.entity_id):
-            entity.delete(existing_record, edit)
-    else:
-        raise InvalidInputError(f"op {change.op!r} is not allowed for entity {change.entity!r}")
+def _build_result(change: Change, error: ApiError | None) -> ChangeResult:
+    if error is None:
+        return ChangeResult(id=change.id, status="applied")
+    return ChangeResult(id=change.id, status="rejected", error=ErrorResponse.model_validate(error))

@@ -2,8 +2,8 @@ from sqlalchemy import func, update
 
 from margent.accounts.models import User
 from margent.core.database import db
-from margent.sync.entities import ENTITIES
-from margent.sync.pull import RecordKey, load_records, pull_page
+from margent.sync.entities import ENTITIES, RecordKey
+from margent.sync.pull import load_records, pull_page
 from margent.sync.push import push_changes
 from margent.sync.schemas import Change, SyncRequest, SyncResponse
 
