@@ -1,6 +1,42 @@
 import { addDays } from 'date-fns/addDays';
 
+import { formatLocalDate } from '@/features/review/localDay';
 import type { SqlExecutor } from '@/platform/sqlite';
+import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
+import { selectCount } from '@/services/database/rows';
+
+export interface PeriodCounts {
+    readItemCount: number;
+    highlightCount: number;
+    /** The grades that were not undone, including those of practice. */
+    reviewCount: number;
+    /** The grades in `reviewCount` other than Again. */
+    recalledCount: number;
+}
+
+/** Counts what the user did from the local day that starts at `startDate`. */
+export async function countActivitySince(
+    executor: SqlExecutor,
+    startDate: Date,
+): Promise<PeriodCounts> {
+    const startTime = startDate.toISOString();
+    const [counts] = await executor.selectRows<PeriodCounts>(
+        `SELECT
+             (SELECT count(*) FROM items WHERE deletedAt IS NULL AND isRead AND readAt >= ?)
+                 AS readItemCount,
+             (SELECT count(*) FROM ${VISIBLE_HIGHLIGHTS} WHERE highlights.createdAt >= ?)
+                 AS highlightCount,
+             count(*) AS reviewCount,
+             count(*) FILTER (WHERE grade != 'again') AS recalledCount
+         FROM reviewLogs WHERE deletedAt IS NULL AND localDate >= ?`,
+        [startTime, startTime, formatLocalDate(startDate)],
+    );
+    return counts as PeriodCounts;
+}
+
+export function countVisibleHighlights(executor: SqlExecutor): Promise<number> {
+    return selectCount(executor, `SELECT count(*) FROM ${VISIBLE_HIGHLIGHTS}`);
+}
 
 /** Returns the seconds read on each of the `dayCount` local days that end on `today`. */
 export async function listDailyReadingSeconds(

@@ -1,0 +1,52 @@
+import { subDays } from 'date-fns/subDays';
+
+import { createHighlight, createItem, createTestStore, setFields } from '@tests/records';
+
+import { getActivityCounts } from './activityCounts';
+import { createPracticeLog } from './testing/grades';
+
+const TODAY = new Date(2027, 0, 14);
+
+it('counts the items read in the last 7 and 28 days', async () => {
+    const store = await createTestStore();
+    for (const dayCount of [6, 7, 27, 28]) {
+        const readAt = subDays(TODAY, dayCount).toISOString();
+        await setFields(store, 'item', await createItem(store), { isRead: true, readAt });
+    }
+
+    const { week, month } = await getActivityCounts(store.database, TODAY);
+
+    expect([week.readItemCount, month.readItemCount]).toEqual([1, 3]);
+});
+
+it('counts a highlight in the period of its original date', async () => {
+    const store = await createTestStore();
+    await createHighlight(store, { createdAt: TODAY.toISOString() });
+    await createHighlight(store, { createdAt: '2019-05-01T00:00:00.000Z' });
+
+    const counts = await getActivityCounts(store.database, TODAY);
+
+    expect(counts).toMatchObject({ week: { highlightCount: 1 }, totalHighlightCount: 2 });
+});
+
+it('omits the highlights of a deleted item', async () => {
+    const store = await createTestStore();
+    const itemId = await createItem(store);
+    await createHighlight(store, { itemId, createdAt: TODAY.toISOString() });
+    await store.writeRecords((writer) => writer.deleteRecord('item', itemId));
+
+    const counts = await getActivityCounts(store.database, TODAY);
+
+    expect(counts).toMatchObject({ week: { highlightCount: 0 }, totalHighlightCount: 0 });
+});
+
+it('omits a grade that was undone', async () => {
+    const store = await createTestStore();
+    await createPracticeLog(store, 'again', TODAY);
+    const logId = await createPracticeLog(store, 'good', TODAY);
+    await store.writeRecords((writer) => writer.deleteRecord('reviewLog', logId));
+
+    const { week } = await getActivityCounts(store.database, TODAY);
+
+    expect(week).toMatchObject({ reviewCount: 1, recalledCount: 0 });
+});

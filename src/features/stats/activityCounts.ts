@@ -1,0 +1,19 @@
+import type { SqlExecutor } from '@/platform/sqlite';
+
+import { getPeriodStart, type Period } from './periods';
+import { countActivitySince, countVisibleHighlights, type PeriodCounts } from './statsRepository';
+
+export interface ActivityCounts extends Record<Period, PeriodCounts> {
+    totalHighlightCount: number;
+}
+
+export async function getActivityCounts(
+    executor: SqlExecutor,
+    today: Date,
+): Promise<ActivityCounts> {
+    return {
+        week: await countActivitySince(executor, getPeriodStart('week', today)),
+        month: await countActivitySince(executor, getPeriodStart('month', today)),
+        totalHighlightCount: await countVisibleHighlights(executor),
+    };
+}

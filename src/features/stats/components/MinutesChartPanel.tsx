@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ColumnChart } from '@/components/ColumnChart';
+import { PanelHeader } from '@/components/PanelHeader';
+import { SurfacePanel } from '@/components/SurfacePanel';
+import { Text } from '@/components/Text';
+import { formatWeekday } from '@/features/review/calendar';
+import { formatShortDate } from '@/i18n/formatDate';
+
+import { PERIOD_DAY_COUNTS } from '../periods';
+import type { ReadingSummary } from '../readingSummary';
+
+export const MinutesChartPanel: FC<{ summary: ReadingSummary }> = ({ summary }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { period, totalMinutes, bars } = summary;
+
+    if (totalMinutes === 0) {
+        return (
+            <SurfacePanel gap="m">
+                <PanelHeader title={t('stats.chart.title')} />
+                <Text color="onSurfaceVariant">{t('stats.chart.empty')}</Text>
+                <ActionButton
+                    isCompact
+                    variant="tonal"
+                    label={t('stats.chart.openLibrary')}
+                    onPress={() =>
+                        navigation.navigate('Home', { screen: 'Library' }, { pop: true })
+                    }
+                />
+            </SurfacePanel>
+        );
+    }
+
+    const averageMinutes = Math.round(totalMinutes / PERIOD_DAY_COUNTS[period]);
+    const columns = bars.map(({ startDate, minutes }, index) => {
+        const label =
+            period === 'week' ? formatWeekday(startDate, 'short') : formatShortDate(startDate);
+        return {
+            label,
+            value: minutes,
+            accessibilityLabel: t(`stats.chart.bars.${period}`, { label, count: minutes }),
+            isEmphasized: index === bars.length - 1,
+        };
+    });
+    return (
+        <SurfacePanel gap="m">
+            <PanelHeader
+                title={t('stats.chart.title')}
+                detail={t('stats.chart.average', { count: averageMinutes })}
+            />
+            <ColumnChart key={period} columns={columns} maxBarHeight={132} />
+        </SurfacePanel>
+    );
+};

@@ -1,0 +1,65 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+
+import { ReadingTrend } from './ReadingTrend';
+import { formatReadingTime, splitReadingTime } from '../formatReadingTime';
+import { PERIOD_DAY_COUNTS } from '../periods';
+import type { ReadingSummary } from '../readingSummary';
+
+/** The ring of days read beside the total reading time, for a featured surface. */
+export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary }) => {
+    const { t } = useTranslation();
+    const { period, totalMinutes, readDayCount } = summary;
+    const dayCount = PERIOD_DAY_COUNTS[period];
+    return (
+        <Row gap="l" flexWrap="wrap">
+            <Box accessible role="img" aria-label={t('stats.daysRead', { readDayCount, dayCount })}>
+                <ProgressRing diameter={104} fraction={readDayCount / dayCount}>
+                    <Text variant="headline" color="onFeatured" maxFontSizeMultiplier={1.1}>
+                        {readDayCount}
+                    </Text>
+                    <Text variant="labelSmall" color="onFeaturedMuted" maxFontSizeMultiplier={1.1}>
+                        {t('stats.ofDays', { count: dayCount })}
+                    </Text>
+                </ProgressRing>
+            </Box>
+            <Box flexGrow={1} flexBasis={116} gap="xxs">
+                <Text variant="overline" color="brand">
+                    {t('stats.readingTime')}
+                </Text>
+                <Row
+                    accessible
+                    role="group"
+                    aria-label={formatReadingTime(totalMinutes)}
+                    flexWrap="wrap"
+                    columnGap="xs"
+                >
+                    {splitReadingTime(totalMinutes).map(({ value, unit }) => (
+                        <Row key={unit} alignItems="baseline" gap="xs">
+                            <Text
+                                variant="displayLarge"
+                                color="onFeatured"
+                                maxFontSizeMultiplier={1.2}
+                            >
+                                {value}
+                            </Text>
+                            <Text
+                                variant="titleLarge"
+                                color="onFeaturedMuted"
+                                maxFontSizeMultiplier={1.2}
+                            >
+                                {unit}
+                            </Text>
+                        </Row>
+                    ))}
+                </Row>
+                <ReadingTrend summary={summary} />
+            </Box>
+        </Row>
+    );
+};
