@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { TrialPanel } from '@/features/billing/components/TrialPanel';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useUser } from '@/hooks/useUser';
@@ -34,6 +35,7 @@ export const MoreScreen: FC = () => {
                 trailing={<SyncStatusBadge />}
             />
             <ScrollBody>
+                <TrialPanel />
                 {rejectedCount > 0 && <RejectedChangesPanel rejectedCount={rejectedCount} />}
                 <ReadingSection />
                 <ListSection title={t('settings.more.data')}>
