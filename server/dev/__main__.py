@@ -26,6 +26,7 @@ PROCESS_COMMANDS = {
     "inbound-mail": "flask --app dev.wsgi newsletters receive",
     "beat": f'{CELERY_COMMAND} beat --schedule "$FILE_DIRECTORY/beat-schedule"',
     "mailbox": "dev.mailbox",
+    "mcp": "uvicorn margent.mcp.asgi:app --port $MCP_PORT --log-level warning",
 }
 
 
@@ -47,6 +48,7 @@ def seed_database() -> None:
             create_sample_account(email, preset, timezone="UTC")
     print(f"API: {os.environ['API_URL']}")
     print(f"Web app: {os.environ['WEB_URL']}")
+    print(f"MCP: {os.environ['MCP_URL']}")
     for email, preset in TEST_LOGINS.items():
         print(f"Test login ({preset}): {email}")
     print("Any other address creates a new account. Sign-in codes appear below.", flush=True)
