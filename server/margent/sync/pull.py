@@ -1,4 +1,7 @@
-"""Reading the records that a device lacks."""
+"""Reading the records that a device lacks.
+
+The statements are built once, with bound parameters, because every sync runs them.
+"""
 
 from collections import defaultdict
 from collections.abc import Iterable
@@ -6,16 +9,27 @@ from dataclasses import dataclass
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from margent.core.database import db
 from margent.library.models import Highlight, Item
-from margent.sync.entities import ENTITIES, RecordKey
-from margent.sync.models import Tombstone
+from margent.sync.entities import ENTITIES, Entity, RecordKey
+from margent.sync.models import SyncedRecord, Tombstone
 
 MAX_PAGE_RECORD_COUNT = 2000
 MAX_PAGE_TEXT_BYTES = 2 * 1024**2
 
+# Every response contains the user's own record, so pages leave it out.
+PAGED_ENTITIES = {name: entity for name, entity in ENTITIES.items() if name != "user"}
+TOMBSTONE_SOURCE = "tombstone"
 TEXT_SIZES: dict[str, ColumnElement[int]] = {
     "item": func.octet_length(Item.annotation),
     "highlight": func.octet_length(Highlight.text)
@@ -27,7 +41,7 @@ TEXT_SIZES: dict[str, ColumnElement[int]] = {
 class RecordFields(TypedDict):
     entity: str
     entity_id: UUID
-    data: Any
+    data: dict[str, Any] | None
 
 
 @dataclass(frozen=True)
@@ -36,71 +50,100 @@ class Page:
     cursor: int
 
 
-def pull_page(user_id: UUID, cursor: int, last_revision: int) -> Page:
-    """Return the next records with a revision after `cursor` and up to `last_revision`.
+def _match_revision_range(model: type[SyncedRecord | Tombstone]) -> ColumnElement[bool]:
+    return (
+        (model.user_id == bindparam("user_id"))
+        & (model.revision > bindparam("cursor"))
+        & (model.revision <= bindparam("end_revision"))
+    )
 
-    The user's own record is left out, because every response contains it.
-    """
+
+def _build_records_statement(entity: Entity, condition: ColumnElement[bool]) -> Executable:
+    columns = [entity.model.__table__.c[name] for name in entity.response_schema.model_fields]
+    return select(*columns).where(entity.model.user_id == bindparam("user_id"), condition)
+
+
+def _build_sizes_statement() -> Executable:
+    """Select the revision, source and text size of the first records in a revision range."""
+    models: dict[str, type[SyncedRecord | Tombstone]] = {TOMBSTONE_SOURCE: Tombstone}
+    models |= {name: entity.model for name, entity in PAGED_ENTITIES.items()}
+    statements = [
+        select(model.revision, literal(source), TEXT_SIZES.get(source, literal(0)))
+        .where(_match_revision_range(model))
+        .order_by(model.revision)
+        .limit(MAX_PAGE_RECORD_COUNT)
+        for source, model in models.items()
+    ]
+    return union_all(*statements).order_by("revision").limit(MAX_PAGE_RECORD_COUNT)
+
+
+SELECT_SIZES = _build_sizes_statement()
+SELECT_TOMBSTONES = select(Tombstone.entity, Tombstone.entity_id).where(
+    _match_revision_range(Tombstone)
+)
+SELECT_BY_REVISION = {
+    name: _build_records_statement(entity, _match_revision_range(entity.model))
+    for name, entity in PAGED_ENTITIES.items()
+}
+SELECT_BY_ID = {
+    name: _build_records_statement(entity, entity.model.id.in_(bindparam("ids", expanding=True)))
+    for name, entity in PAGED_ENTITIES.items()
+}
+
+
+def pull_page(user_id: UUID, cursor: int, last_revision: int) -> Page:
+    """Return the next records with a revision after `cursor` and up to `last_revision`."""
     if cursor >= last_revision:
         return Page([], last_revision)
-    end_revision = _find_page_end(user_id, cursor, last_revision)
+    end_revision, sources = _measure_page(user_id, cursor, last_revision)
+    parameters = {"user_id": user_id, "cursor": cursor, "end_revision": end_revision}
+
     records: list[RecordFields] = []
-    for name, entity in ENTITIES.items():
-        if name != "user":
-            in_page = entity.model.revision.between(cursor + 1, end_revision)
-            records += _select_records(name, user_id, in_page)
-    tombstones = db.session.execute(
-        select(Tombstone.entity, Tombstone.entity_id).where(
-            Tombstone.user_id == user_id, Tombstone.revision.between(cursor + 1, end_revision)
-        )
-    )
-    records += [_build_absent_record(name, record_id) for name, record_id in tombstones]
+    for name, statement in SELECT_BY_REVISION.items():
+        if name in sources:
+            records += _read_records(name, statement, parameters)
+    if TOMBSTONE_SOURCE in sources:
+        tombstones = db.session.execute(SELECT_TOMBSTONES, parameters)
+        records += [_build_absent_record(name, record_id) for name, record_id in tombstones]
     return Page(records, end_revision)
 
 
 def load_records(user_id: UUID, keys: Iterable[RecordKey]) -> list[RecordFields]:
     """Return the current record for each of `keys`, with `data` None if it does not exist."""
-    ids_by_entity: dict[str, set[UUID]] = defaultdict(set)
+    ids_by_entity: dict[str, list[UUID]] = defaultdict(list)
     for name, record_id in keys:
-        ids_by_entity[name].add(record_id)
+        ids_by_entity[name].append(record_id)
 
     records: list[RecordFields] = []
-    for name, record_ids in ids_by_entity.items():
-        existing_records = _select_records(name, user_id, ENTITIES[name].model.id.in_(record_ids))
-        absent_ids = record_ids - {record["entity_id"] for record in existing_records}
-        records += existing_records
+    for name, ids in ids_by_entity.items():
+        stored_records = _read_records(name, SELECT_BY_ID[name], {"user_id": user_id, "ids": ids})
+        absent_ids = set(ids) - {record["entity_id"] for record in stored_records}
+        records += stored_records
         records += [_build_absent_record(name, record_id) for record_id in absent_ids]
     return records
 
 
-def _find_page_end(user_id: UUID, cursor: int, last_revision: int) -> int:
-    """Return the revision at which a page that starts after `cursor` reaches a size limit."""
-    sources: list[tuple[Any, ColumnElement[int]]] = [
-        (entity.model, TEXT_SIZES.get(name, literal(0))) for name, entity in ENTITIES.items()
-    ]
-    revisions = union_all(
-        *(
-            select(model.revision, text_size)
-            .where(model.user_id == user_id, model.revision.between(cursor + 1, last_revision))
-            .order_by(model.revision)
-            .limit(MAX_PAGE_RECORD_COUNT)
-            for model, text_size in [*sources, (Tombstone, literal(0))]
-        )
-    )
-    rows = db.session.execute(revisions.order_by("revision").limit(MAX_PAGE_RECORD_COUNT))
+def _measure_page(user_id: UUID, cursor: int, last_revision: int) -> tuple[int, set[str]]:
+    """Return the revision at which the page after `cursor` ends, and the sources of its records."""
+    parameters = {"user_id": user_id, "cursor": cursor, "end_revision": last_revision}
+    rows = db.session.connection().execute(SELECT_SIZES, parameters).all()
+    sources: set[str] = set()
     byte_count = 0
-    for record_count, (revision, text_size) in enumerate(rows, start=1):
+    for record_count, (revision, source, text_size) in enumerate(rows, start=1):
+        sources.add(source)
         byte_count += text_size
         if record_count == MAX_PAGE_RECORD_COUNT or byte_count >= MAX_PAGE_TEXT_BYTES:
-            return int(revision)
-    return last_revision
+            return revision, sources
+    return last_revision, sources
 
 
-def _select_records(name: str, user_id: UUID, condition: ColumnElement[bool]) -> list[RecordFields]:
-    entity = ENTITIES[name]
-    columns = [entity.model.__table__.c[field] for field in entity.response_schema.model_fields]
-    rows = db.session.execute(select(*columns).where(entity.model.user_id == user_id, condition))
-    return [{"entity": name, "entity_id": row.id, "data": row} for row in rows]
+def _read_records(
+    name: str, statement: Executable, parameters: dict[str, Any]
+) -> list[RecordFields]:
+    result = db.session.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    rows = (dict(zip(column_names, row, strict=True)) for row in result.all())
+    return [{"entity": name, "entity_id": row["id"], "data": row} for row in rows]
 
 
 def _build_absent_record(name: str, record_id: UUID) -> RecordFields:
