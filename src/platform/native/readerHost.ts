@@ -1,3 +1,4 @@
 import type { ReaderHost } from '../readerHost';
+import { ReaderWebView } from './ReaderWebView';
 
-export const readerHost: ReaderHost = {};
+export const readerHost: ReaderHost = { PageView: ReaderWebView };

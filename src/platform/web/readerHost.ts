@@ -1,3 +1,4 @@
 import type { ReaderHost } from '../readerHost';
+import { ReaderFrame } from './ReaderFrame';
 
-export const readerHost: ReaderHost = {};
+export const readerHost: ReaderHost = { PageView: ReaderFrame };

@@ -1,0 +1,4 @@
+import { createEpubView } from './epubView';
+import { startReader } from '../page/startReader';
+
+startReader(createEpubView);

@@ -1,0 +1,4 @@
+import { createPdfView } from './pdfView';
+import { startReader } from '../page/startReader';
+
+startReader(createPdfView);
