@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Box } from '@/components/Box';
+
+export const ExtensionSetup: FC = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Box flexGrow={1} justifyContent="flex-end">
+            <ActionButton
+                label={t('imports.createToken')}
+                icon={KeyRound}
+                onPress={() => navigation.navigate('ApiTokens')}
+            />
+        </Box>
+    );
+};

@@ -1,0 +1,14 @@
+import type { FC, PropsWithChildren } from 'react';
+
+import { Box } from '@/components/Box';
+import { SectionLabel } from '@/components/SectionLabel';
+
+/** Content under a label that lines up with the title of a ListSection. */
+export const LabeledGroup: FC<PropsWithChildren<{ label: string }>> = ({ label, children }) => (
+    <Box gap="s" paddingTop="s">
+        <Box paddingHorizontal="xs">
+            <SectionLabel>{label}</SectionLabel>
+        </Box>
+        {children}
+    </Box>
+);
