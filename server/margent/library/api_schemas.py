@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, model_validator
 
 from margent.core.pagination import PageQuery, PageResponse
-from margent.core.schemas import RequestSchema
+from margent.core.schemas import RequestSchema, ResponseSchema
 from margent.library.models import ItemLocation, ItemType
 from margent.library.schemas import (
     HighlightCreate,
@@ -41,6 +41,18 @@ class ItemQuery(TaggedRecordQuery):
 
 class HighlightQuery(TaggedRecordQuery):
     item_id: UUID | None = None
+
+
+class ItemTextQuery(RequestSchema):
+    offset: int = Field(default=0, ge=0, le=1_000_000_000)
+    """The number of characters to skip."""
+    limit: int = Field(default=20_000, ge=1, le=1_000_000)
+
+
+class ItemTextResponse(ResponseSchema):
+    text: str
+    next_offset: int | None
+    """Null after the last part."""
 
 
 class CreateItemRequest(ItemFields):

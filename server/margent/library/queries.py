@@ -2,12 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 
 from margent.accounts.models import User
+from margent.content.models import ItemContent
+from margent.core.database import db
 from margent.core.errors import NotFoundError
 from margent.core.pagination import Page, select_page
-from margent.library.api_schemas import HighlightQuery, ItemQuery, RecordQuery, TaggedRecordQuery
+from margent.library.api_schemas import (
+    HighlightQuery,
+    ItemQuery,
+    ItemTextQuery,
+    ItemTextResponse,
+    RecordQuery,
+    TaggedRecordQuery,
+)
 from margent.library.duplicates import hash_url
 from margent.library.models import Highlight, Item, Tag
 from margent.sync.lookup import RecordT, get_merge_target, get_record
@@ -40,6 +49,14 @@ def select_items(user: User, query: ItemQuery) -> Page:
     if query.location:
         conditions.append(Item.location == query.location)
     return select_page(Item, query, conditions)
+
+
+def select_item_text(item: Item, query: ItemTextQuery) -> ItemTextResponse:
+    # One extra character shows whether another part follows. SQL counts positions from 1.
+    substring = func.substr(ItemContent.content_text, query.offset + 1, query.limit + 1)
+    text = db.session.scalar(select(substring).where(ItemContent.item_id == item.id)) or ""
+    next_offset = query.offset + query.limit if len(text) > query.limit else None
+    return ItemTextResponse(text=text[: query.limit], next_offset=next_offset)
 
 
 def select_highlights(user: User, query: HighlightQuery) -> Page:

@@ -10,6 +10,8 @@ from margent.library.api_schemas import (
     HighlightQuery,
     ItemPage,
     ItemQuery,
+    ItemTextQuery,
+    ItemTextResponse,
     RecordPath,
     RecordQuery,
     TagPage,
@@ -52,6 +54,13 @@ def get_item(path: RecordPath) -> Response:
     """Get an item"""
     item = queries.resolve_record(Item, get_current_user(), path.id)
     return create_response(ItemResponse.model_validate(item))
+
+
+@item_blueprint.get("/items/<uuid:id>/text", responses={200: ItemTextResponse})
+def get_item_text(path: RecordPath, query: ItemTextQuery) -> Response:
+    """Get a part of the plain text of an article, transcript or file"""
+    item = queries.resolve_record(Item, get_current_user(), path.id)
+    return create_response(queries.select_item_text(item, query))
 
 
 @item_blueprint.patch("/items/<uuid:id>", responses={200: ItemResponse})
