@@ -6,6 +6,7 @@ import secrets
 from datetime import timedelta
 
 from flask import render_template
+from sqlalchemy import delete, func
 from sqlalchemy.dialects.postgresql import insert
 
 from margent.auth.models import SignInCode
@@ -18,6 +19,7 @@ from margent.core.settings import get_settings
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPT_COUNT = 5
 LOCKOUT_DURATION = timedelta(minutes=15)
+FAILED_ATTEMPT_RETENTION = timedelta(days=1)
 
 
 def create_code(email: str) -> str:
@@ -45,6 +47,13 @@ def consume_code(email: str, code: str) -> None:
         row.locked_until = now + LOCKOUT_DURATION
     db.session.commit()
     raise UnauthorizedError("code is wrong or has expired", code="invalid_code")
+
+
+def delete_expired_codes() -> None:
+    cutoff = get_current_time() - FAILED_ATTEMPT_RETENTION
+    last_relevant_time = func.greatest(SignInCode.expires_at, SignInCode.locked_until)
+    db.session.execute(delete(SignInCode).where(last_relevant_time < cutoff))
+    db.session.commit()
 
 
 def render_code_email(email: str, code: str) -> OutgoingEmail:

@@ -6,6 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import delete
 
 from margent.accounts.models import User
 from margent.auth.models import UserSession
@@ -47,4 +48,9 @@ def authenticate_session(session_token: str) -> UserSession:
 
 def revoke_session(session_token: str) -> None:
     db.session.delete(authenticate_session(session_token))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(UserSession).where(UserSession.expires_at <= get_current_time()))
     db.session.commit()

@@ -70,7 +70,8 @@ class AppStoreValidator:
         public_key = self._verify_chain(header, signed_at).public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidReceiptError("The leaf certificate of receipt has no ES256 key")
-        return Transaction.model_validate(jwt.decode(receipt, public_key, algorithms=["ES256"]))
+        payload = jwt.decode(receipt, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
+        return Transaction.model_validate(payload)
 
     def _verify_chain(self, header: TransactionHeader, signed_at: datetime) -> x509.Certificate:
         """Return the leaf certificate. Only `root_certificate` is trusted, not the header's."""
