@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { PressableBox } from './PressableBox';
 import { Row } from './Row';
 import { Text } from './Text';
-import type { ToastContent } from './toast';
+import { type ToastContent, useToastStore } from './toast';
 
 const TOAST_CONFIG: ToastConfig = {
     // The library keeps a hidden toast mounted, where screen readers would still reach its button.
@@ -26,6 +26,7 @@ export const ToastHost: FC = () => {
             position="bottom"
             bottomOffset={bottom + BOTTOM_BAR_HEIGHT + 12}
             visibilityTime={4000}
+            onHide={() => useToastStore.setState({ height: 0 })}
         />
     );
 };
@@ -39,6 +40,9 @@ const ToastMessage: FC<ToastContent> = ({ message, icon, onUndo }) => {
     return (
         <Row
             role="status"
+            onLayout={(event) =>
+                useToastStore.setState({ height: event.nativeEvent.layout.height })
+            }
             alignSelf="stretch"
             minHeight={52}
             marginHorizontal="l"

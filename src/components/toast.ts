@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import type { LucideIcon } from './Icon';
 
@@ -10,6 +11,9 @@ export interface ToastContent {
     /** Adds an Undo button. */
     onUndo?: () => void;
 }
+
+/** The height of the visible toast, or 0. A floating button moves up by this much. */
+export const useToastStore = create(() => ({ height: 0 }));
 
 export function showToast(content: ToastContent): void {
     Toast.show({ type: 'message', props: content });
