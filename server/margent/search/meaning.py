@@ -1,0 +1,44 @@
+"""Meaning search: the nearest embeddings and the literal matches, ranked together."""
+
+from sqlalchemy import select
+
+from margent.core.database import db
+from margent.search.embedder import get_embedder
+from margent.search.keyword import count_contained_terms
+from margent.search.models import Passage
+from margent.search.ranking import MeaningQuery
+from margent.search.vector_store import (
+    PassageScope,
+    decode_embeddings,
+    load_embedding_matrix,
+    load_passages,
+)
+
+CANDIDATE_COUNT = 120
+
+
+def find_similar_passages(scope: PassageScope, query_text: str) -> list[Passage]:
+    """Return the passages in `scope` that are relevant to `query_text`, best first."""
+    query = MeaningQuery(get_embedder(), query_text)
+    candidate_ids = []
+    if query.known_words:
+        matrix = load_embedding_matrix(scope)
+        candidate_ids += matrix.find_nearest_ids(query.vector, CANDIDATE_COUNT)
+    if query.unknown_words:
+        candidate_ids += _find_literal_match_ids(scope, query.unknown_words)
+
+    passages = load_passages(candidate_ids)
+    texts = [passage.text for passage in passages]
+    vectors = decode_embeddings([passage.embedding for passage in passages])
+    return [passages[index] for index in query.rank_texts(texts, vectors)]
+
+
+def _find_literal_match_ids(scope: PassageScope, words: list[str]) -> list[int]:
+    match_count = count_contained_terms(words)
+    statement = (
+        select(Passage.id)
+        .where(scope.build_condition(), match_count > 0)
+        .order_by(match_count.desc(), Passage.id.desc())
+        .limit(CANDIDATE_COUNT)
+    )
+    return list(db.session.scalars(statement))
