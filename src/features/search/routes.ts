@@ -1,5 +1,12 @@
 import type { RouteDefinitions } from '@/navigation/types';
 
-export type SearchParamList = Record<never, undefined>;
+import { TopicScreen } from './screens/TopicScreen';
+import type { Topic } from './types';
 
-export const searchRoutes: RouteDefinitions<SearchParamList> = {};
+export type SearchParamList = {
+    Topic: { topic: Topic };
+};
+
+export const searchRoutes: RouteDefinitions<SearchParamList> = {
+    Topic: { component: TopicScreen },
+};

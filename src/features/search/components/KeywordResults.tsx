@@ -1,0 +1,54 @@
+import type { FC } from 'react';
+
+import { PanelSkeleton } from '@/components/PanelSkeleton';
+import { QueryView } from '@/components/QueryView';
+
+import { useKeywordSearch } from '../hooks/useKeywordSearch';
+import type { SearchState } from '../hooks/useSearchState';
+import { useServerSearch } from '../hooks/useServerSearch';
+import { buildItemSection, type ResultSection, type SectionName } from '../resultRows';
+import { MAX_MATCH_COUNT } from '../searchRepository';
+import { NoResultsView } from './NoResultsView';
+import { ResultList } from './ResultList';
+
+/** Matches in the local database, followed by the server's matches in the full text of items. */
+export const KeywordResults: FC<{ search: SearchState }> = ({ search }) => {
+    const queryText = search.text.trim();
+    const localQuery = useKeywordSearch(queryText);
+    const serverQuery = useServerSearch(queryText, 'keyword');
+    const serverItems = serverQuery.isPlaceholderData ? [] : (serverQuery.data?.items ?? []);
+
+    return (
+        <QueryView query={localQuery}>
+            {({ highlightIds, itemIds, terms }) => {
+                const fullTextItems = serverItems.filter(
+                    ({ id, excerpt }) => excerpt && !itemIds.includes(id),
+                );
+                const sections = [
+                    buildLocalSection('items', itemIds),
+                    buildLocalSection('highlights', highlightIds),
+                    buildItemSection('fullText', fullTextItems),
+                ];
+                if (sections.every(({ ids }) => ids.length === 0)) {
+                    return serverQuery.isFetching ? (
+                        <PanelSkeleton />
+                    ) : (
+                        <NoResultsView mode="keyword" search={search} />
+                    );
+                }
+                return (
+                    <ResultList
+                        sections={sections}
+                        queryText={queryText}
+                        terms={terms}
+                        onOpenResult={() => search.submitQuery(queryText)}
+                    />
+                );
+            }}
+        </QueryView>
+    );
+};
+
+function buildLocalSection(name: SectionName, ids: string[]): ResultSection {
+    return { name, ids, isTruncated: ids.length === MAX_MATCH_COUNT };
+}

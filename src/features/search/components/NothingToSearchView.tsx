@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FirstSyncGate } from '@/components/FirstSyncGate';
+import { ScrollBody } from '@/components/ScrollBody';
+import { StatusView } from '@/components/StatusView';
+
+export const NothingToSearchView: FC = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const openImport = (): void => navigation.navigate('Import');
+    return (
+        <ScrollBody>
+            <FirstSyncGate>
+                <StatusView
+                    icon={Search}
+                    title={t('search.emptyLibrary.title')}
+                    message={t('search.emptyLibrary.message')}
+                    actions={[{ label: t('search.emptyLibrary.action'), onPress: openImport }]}
+                />
+            </FirstSyncGate>
+        </ScrollBody>
+    );
+};

@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
+import { readData } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+
+const DEBOUNCE_DELAY_MS = 300;
+
+export function useServerSearch(
+    query: string,
+    mode: 'keyword' | 'meaning',
+): UseQueryResult<Schemas['SearchResponse']> {
+    const { api } = useServices();
+    return useQuery({
+        queryKey: ['serverSearch', mode, query],
+        queryFn: async ({ signal }) => {
+            // A keystroke during the delay aborts `signal`, so the request is never sent.
+            await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
+            return readData(api.GET('/search', { params: { query: { query, mode } }, signal }));
+        },
+        enabled: useIsOnline(),
+        placeholderData: keepPreviousData,
+        retry: false,
+    });
+}
