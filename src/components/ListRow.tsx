@@ -14,6 +14,7 @@ export interface ListRowProps {
     icon: LucideIcon;
     label: string;
     subtitle?: string;
+    maxSubtitleLineCount?: number;
     value?: string;
     /** A switch, stepper or other control. A row that has one takes no `onPress`. */
     trailing?: ReactNode;
@@ -28,6 +29,7 @@ export const ListRow: FC<ListRowProps> = ({
     icon,
     label,
     subtitle,
+    maxSubtitleLineCount,
     value,
     trailing,
     onPress,
@@ -56,7 +58,11 @@ export const ListRow: FC<ListRowProps> = ({
                         {label}
                     </Text>
                     {subtitle ? (
-                        <Text variant="bodySmall" color="onSurfaceMuted">
+                        <Text
+                            variant="bodySmall"
+                            color="onSurfaceMuted"
+                            numberOfLines={maxSubtitleLineCount}
+                        >
                             {subtitle}
                         </Text>
                     ) : null}

@@ -14,7 +14,8 @@ from margent.core.settings import Settings
 DEFAULT_QUEUE = "default"
 EMAIL_QUEUE = "email"
 BULK_QUEUE = "bulk"
-QUEUE_NAMES = (DEFAULT_QUEUE, EMAIL_QUEUE, BULK_QUEUE)
+REMINDER_QUEUE = "reminders"
+QUEUE_NAMES = (DEFAULT_QUEUE, EMAIL_QUEUE, BULK_QUEUE, REMINDER_QUEUE)
 
 logger = logging.getLogger(__name__)
 
