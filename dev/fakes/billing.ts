@@ -9,7 +9,7 @@ import {
     StoreUnavailableError,
 } from '@/platform/billing';
 
-/** Set this AsyncStorage key to "cancelled", "pending", "failed" or "unavailable". */
+/** Set this AsyncStorage key to "cancelled", "pending", "failed", "loading" or "unavailable". */
 const OUTCOME_KEY = 'fakeBillingOutcome';
 
 const PLANS: Plan[] = [
@@ -24,7 +24,8 @@ export function createFakeBilling(): Billing {
         async getPlans() {
             const outcome = await AsyncStorage.getItem(OUTCOME_KEY);
             if (outcome === 'unavailable') throw new StoreUnavailableError();
-            return PLANS;
+            if (outcome === 'failed') throw new Error('The store returned no plans');
+            return outcome === 'loading' ? new Promise<never>(() => {}) : PLANS;
         },
         async purchase(planId) {
             const outcome = await AsyncStorage.getItem(OUTCOME_KEY);

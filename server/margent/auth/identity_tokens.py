@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from hashlib import sha256
-from typing import Any
+from typing import Any, cast
 
 from authlib.integrations.base_client import OAuthError
-from authlib.integrations.flask_client import FlaskOAuth2App
+from authlib.integrations.flask_client import FlaskIntegration, FlaskOAuth2App
 from requests import RequestException
 
 from margent.auth.models import IdentityProvider
@@ -80,14 +80,16 @@ def _verify_claims(
         raise UnavailableError(f"Could not load the signing keys from {jwks_url}") from error
     except (OAuthError, ValueError) as error:
         raise InvalidIdentityTokenError(f"identityToken is invalid: {error}") from error
-    return dict(claims)
+    return cast(dict[str, Any], claims)  # None is returned only if "id_token" is absent.
 
 
 @cache
 def _get_openid_client(jwks_url: str) -> FlaskOAuth2App:
     """Return a client that caches the keys at `jwks_url` and reloads them for an unknown `kid`."""
     return FlaskOAuth2App(
-        framework=None, jwks_uri=jwks_url, client_kwargs={"default_timeout": JWKS_TIMEOUT_SECONDS}
+        FlaskIntegration("identity"),
+        jwks_uri=jwks_url,
+        client_kwargs={"default_timeout": JWKS_TIMEOUT_SECONDS},
     )
 
 

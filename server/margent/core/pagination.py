@@ -8,12 +8,11 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any, Generic, Protocol, TypeVar
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, select, tuple_
-from sqlalchemy.orm import Mapped
 
 from margent.core.database import db
 from margent.core.errors import InvalidInputError
@@ -23,12 +22,6 @@ MAX_PAGE_SIZE = 500
 PAGE_KEY_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[RequestTimestamp, UUID])
 
 ResultT = TypeVar("ResultT")
-
-
-class PageableRow(Protocol):
-    id: Mapped[UUID]
-    created_at: Mapped[datetime]
-    updated_at: Mapped[datetime]
 
 
 class PageQuery(RequestSchema):
@@ -52,9 +45,12 @@ class Page:
 
 
 def select_page(
-    model: type[PageableRow], query: PageQuery, conditions: Sequence[ColumnElement[bool]]
+    model: type[Any], query: PageQuery, conditions: Sequence[ColumnElement[bool]]
 ) -> Page:
-    """Return the page that `query` names, of the rows of `model` that meet `conditions`."""
+    """Return the page that `query` names, of the rows of `model` that meet `conditions`.
+
+    `model` must have the columns `id`, `created_at` and `updated_at`.
+    """
     statement = select(model).where(*conditions).order_by(model.created_at.desc(), model.id.desc())
     if query.updated_after:
         statement = statement.where(model.updated_at > query.updated_after)
@@ -63,13 +59,14 @@ def select_page(
         statement = statement.where(tuple_(model.created_at, model.id) < last_key)
 
     rows = db.session.scalars(statement.limit(query.limit + 1)).all()
-    results = rows[: query.limit]
-    return Page(results, _encode_cursor(results[-1]) if len(rows) > query.limit else None)
+    if len(rows) <= query.limit:
+        return Page(rows, next_cursor=None)
+    last_row = rows[query.limit - 1]
+    return Page(rows[: query.limit], _encode_cursor((last_row.created_at, last_row.id)))
 
 
-def _encode_cursor(row: PageableRow) -> str:
-    encoded_key = urlsafe_b64encode(PAGE_KEY_ADAPTER.dump_json((row.created_at, row.id)))
-    return encoded_key.decode()
+def _encode_cursor(key: tuple[datetime, UUID]) -> str:
+    return urlsafe_b64encode(PAGE_KEY_ADAPTER.dump_json(key)).decode()
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:

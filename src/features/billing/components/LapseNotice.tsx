@@ -10,16 +10,16 @@ import { InlineBanner } from '@/components/InlineBanner';
 import { Row } from '@/components/Row';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
+import { useNewsletterInbox } from '@/features/newsletters/hooks/useNewsletterInbox';
 
 import { SeePlansButton } from './SeePlansButton';
-import { useHeldNewsletterCount } from '../hooks/useHeldNewsletterCount';
 import { useLapseExplanation } from '../hooks/useLapseExplanation';
 
 /** Explains once what a lapsed user can still do. Afterwards it only counts held newsletters. */
 export const LapseNotice: FC<{ title: string }> = ({ title }) => {
     const { t } = useTranslation();
     const { isDismissed, dismissExplanation } = useLapseExplanation();
-    const heldCount = useHeldNewsletterCount();
+    const heldCount = useNewsletterInbox().data?.heldCount ?? 0;
     const heldMessage = heldCount > 0 ? t('billing.heldNewsletters', { count: heldCount }) : null;
 
     if (isDismissed === undefined) return null;

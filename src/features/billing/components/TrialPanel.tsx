@@ -6,16 +6,16 @@ import { FeaturedPanel } from '@/components/FeaturedPanel';
 import { ProgressLine } from '@/components/ProgressLine';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useNewsletterInbox } from '@/features/newsletters/hooks/useNewsletterInbox';
 
 import { SeePlansButton } from './SeePlansButton';
-import { useHeldNewsletterCount } from '../hooks/useHeldNewsletterCount';
 import { useSubscriptionState } from '../hooks/useSubscriptionState';
 
 /** The remaining days of the trial, or what has paused since. A subscriber sees nothing. */
 export const TrialPanel: FC = () => {
     const { t } = useTranslation();
     const state = useSubscriptionState();
-    const heldCount = useHeldNewsletterCount();
+    const heldCount = useNewsletterInbox().data?.heldCount ?? 0;
     if (state.status === 'active') return null;
 
     const isTrial = state.status === 'trial';
