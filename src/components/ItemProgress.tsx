@@ -5,6 +5,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemSummary } from '@/services/database/itemRepository';
+import { formatRemainingTime } from '@/utils/itemLabels';
 
 import { IconLabel } from './IconLabel';
 import { ProgressLine } from './ProgressLine';
@@ -17,6 +18,7 @@ export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
     barWidth = 64,
 }) => {
     const { t } = useTranslation();
+    const totalTime = item.progress === 0 && formatRemainingTime(item);
     return (
         <Row columnGap="m" flexWrap="wrap">
             {!item.hasContent && (
@@ -30,6 +32,7 @@ export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
                     <ProgressLine fraction={item.progress} width={barWidth} />
                     <Text variant="labelSmall" color="onSurfaceMuted">
                         {t('library.percent', { percent: Math.round(item.progress * 100) })}
+                        {totalTime && ` · ${totalTime}`}
                     </Text>
                 </Row>
             )}

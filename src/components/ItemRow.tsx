@@ -27,12 +27,22 @@ interface ItemRowProps extends Pick<
     item: ItemSummary;
     onPress: () => void;
     onLongPress?: () => void;
+    /** Inline content that replaces the title, such as the title with its matches marked. */
+    formattedTitle?: ReactNode;
+    /** Content below the progress line, such as a matching passage. */
+    footer?: ReactNode;
     /** An IconButton at the end of the row. */
     trailing?: ReactNode;
 }
 
 /** One item in a list. It spans the screen and has its own horizontal padding. */
-export const ItemRow: FC<ItemRowProps> = ({ item, trailing, ...pressableProps }) => {
+export const ItemRow: FC<ItemRowProps> = ({
+    item,
+    formattedTitle,
+    footer,
+    trailing,
+    ...pressableProps
+}) => {
     const { t } = useTranslation();
     return (
         <Box justifyContent="center">
@@ -55,7 +65,7 @@ export const ItemRow: FC<ItemRowProps> = ({ item, trailing, ...pressableProps })
                             numberOfLines={1}
                             flexShrink={1}
                         >
-                            {getItemTitle(item)}
+                            {formattedTitle ?? getItemTitle(item)}
                         </Text>
                         {item.isFavorite && <Icon icon={Heart} size={12} color="accent" isFilled />}
                     </Row>
@@ -75,6 +85,7 @@ export const ItemRow: FC<ItemRowProps> = ({ item, trailing, ...pressableProps })
                             <ItemProgress item={item} />
                         </Box>
                     )}
+                    {footer}
                 </Box>
             </PressableBox>
             {trailing ? (

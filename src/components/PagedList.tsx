@@ -29,7 +29,7 @@ export function PagedList<Row extends { id: string }>({
             {(rows) =>
                 rows.length === 0 ? (
                     <ScrollBody>
-                        <FirstSyncGate>{emptyView}</FirstSyncGate>
+                        <FirstSyncGate>{!query.isPlaceholderData && emptyView}</FirstSyncGate>
                     </ScrollBody>
                 ) : (
                     <FlashList

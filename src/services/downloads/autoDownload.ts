@@ -2,7 +2,11 @@ import type { SqlExecutor } from '@/platform/sqlite';
 import { getUser } from '@/services/database/userRepository';
 
 import type { DownloadManager } from './downloadManager';
-import { listItemIdsToEvict, listItemsToDownload } from './downloadRepository';
+import {
+    listDownloadsOfPurgedItems,
+    listItemsToDownload,
+    listSurplusDownloads,
+} from './downloadRepository';
 
 /**
  * Evicts the copies that are no longer needed, then downloads the newest items. An item that
@@ -13,12 +17,16 @@ export async function runAutoDownload(
     manager: DownloadManager,
     isDownloadAllowed: () => Promise<boolean>,
 ): Promise<void> {
-    const { isAutoDownloadEnabled, autoDownloadCount } = await getUser(executor);
-    for (const itemId of await listItemIdsToEvict(executor, autoDownloadCount)) {
+    for (const { itemId } of await listDownloadsOfPurgedItems(executor)) {
         await manager.evictDownload(itemId);
     }
-    if (!isAutoDownloadEnabled) return;
 
+    const { isAutoDownloadEnabled, autoDownloadCount } = await getUser(executor);
+    if (!isAutoDownloadEnabled || !(await isDownloadAllowed())) return;
+
+    for (const { itemId } of await listSurplusDownloads(executor, autoDownloadCount)) {
+        await manager.evictDownload(itemId);
+    }
     for (const item of await listItemsToDownload(executor, autoDownloadCount)) {
         if (!(await isDownloadAllowed())) return;
         await manager.downloadItem(item, 'automatic').catch(() => undefined);

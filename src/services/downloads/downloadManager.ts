@@ -1,12 +1,16 @@
 import { Semaphore } from 'async-mutex';
 
 import type { FileStorage } from '@/platform/fileStorage';
-import type { AccountServices } from '@/services/accountServices';
 import { ApiError } from '@/services/api/errors';
 import type { Item } from '@/services/api/types';
 
 import { deleteDownload, type Download, findDownload, saveDownload } from './downloadRepository';
-import { createItemFiles, type ItemContent, type ItemFiles } from './itemFiles';
+import {
+    createItemFiles,
+    type DownloadServices,
+    type ItemContent,
+    type ItemFiles,
+} from './itemFiles';
 import { createKeyedMutex } from './keyedMutex';
 
 export type { ItemContent };
@@ -28,7 +32,7 @@ export interface DownloadManager extends Pick<ItemFiles, 'loadImage' | 'copyUplo
 }
 
 export function createDownloadManager(
-    services: AccountServices,
+    services: DownloadServices,
     fileStorage: FileStorage,
     prefetchCover: (url: string) => Promise<unknown>,
 ): DownloadManager {

@@ -54,16 +54,21 @@ export function listItemsToDownload(executor: SqlExecutor, itemCount: number): P
     );
 }
 
-/** Returns the purged items, and the automatic copies past the newest `itemCount` that are idle. */
-export async function listItemIdsToEvict(
+/** Returns the automatic copies of idle items that are not among the newest `itemCount`. */
+export function listSurplusDownloads(
     executor: SqlExecutor,
     itemCount: number,
-): Promise<string[]> {
-    const rows = await executor.selectRows<Pick<Download, 'itemId'>>(
-        `SELECT itemId FROM downloads LEFT JOIN items ON items.id = downloads.itemId
-        WHERE items.id IS NULL OR (retention = 'automatic' AND NOT (${IS_IN_PROGRESS})
-            AND itemId NOT IN (${NEWEST_ITEM_IDS}))`,
+): Promise<Download[]> {
+    return executor.selectRows(
+        `SELECT downloads.* FROM downloads CROSS JOIN items ON items.id = downloads.itemId
+        WHERE retention = 'automatic' AND NOT (${IS_IN_PROGRESS})
+            AND itemId NOT IN (${NEWEST_ITEM_IDS})`,
         [itemCount],
     );
-    return rows.map((row) => row.itemId);
+}
+
+export function listDownloadsOfPurgedItems(executor: SqlExecutor): Promise<Download[]> {
+    return executor.selectRows(
+        'SELECT * FROM downloads WHERE itemId NOT IN (SELECT id FROM items)',
+    );
 }

@@ -6,6 +6,11 @@ import type { Item, Schemas } from '@/services/api/types';
 
 import { createKeyedMutex } from './keyedMutex';
 
+export type DownloadServices = Pick<
+    AccountServices,
+    'api' | 'connection' | 'initialUser' | 'store'
+>;
+
 type ContentResponse = Schemas['ItemContentResponse'];
 
 export interface ItemContent extends ContentResponse {
@@ -26,7 +31,7 @@ export interface ItemFiles {
 }
 
 export function createItemFiles(
-    { api, connection, initialUser }: AccountServices,
+    { api, connection, initialUser }: DownloadServices,
     fileStorage: FileStorage,
 ): ItemFiles {
     const runExclusive = createKeyedMutex();

@@ -17,6 +17,8 @@ import { SourceLine } from '@/components/SourceLine';
 import { TagEditor } from '@/components/TagEditor';
 import { TextEditSheet } from '@/components/TextEditSheet';
 import { HighlightSchedulePanel } from '@/features/review/components/HighlightSchedulePanel';
+import { CleanupPanel } from '@/features/search/components/CleanupPanel';
+import { TagSuggestions } from '@/features/search/components/TagSuggestions';
 import { useOpenHighlightSource } from '@/hooks/useOpenHighlightSource';
 import { useUpdateRecord } from '@/hooks/useUpdateRecord';
 import maxLengths from '@/services/api/maxLengths.json';
@@ -55,6 +57,7 @@ export const HighlightEditor: FC<{ highlight: SourcedHighlight }> = ({ highlight
                     />
                 </Row>
             </Box>
+            <CleanupPanel highlight={highlight} />
             <NotePanel
                 title={t('highlights.note')}
                 text={highlight.note}
@@ -67,6 +70,7 @@ export const HighlightEditor: FC<{ highlight: SourcedHighlight }> = ({ highlight
                     tagIds={highlight.tagIds}
                     onChange={(tagIds) => updateHighlight(id, { tagIds })}
                 />
+                <TagSuggestions highlight={highlight} />
             </Box>
             <HighlightSchedulePanel highlight={highlight} />
             <TextEditSheet

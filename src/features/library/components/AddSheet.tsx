@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import type { FC } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
@@ -28,9 +28,16 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
+    // It outlives the sheet, so that dismissing the sheet loses no typed text.
+    const [draftLink, setDraftLink] = useState('');
+
     const handleChoice = (action: () => void): void => {
         onClose();
         action();
+    };
+    const handleSubmit = (url: string): void => {
+        setDraftLink('');
+        handleChoice(() => onSaveLink(url));
     };
 
     return (
@@ -42,7 +49,7 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
                     detail={t('library.add.offlineDetail')}
                 />
             )}
-            <LinkForm onSubmit={(url) => handleChoice(() => onSaveLink(url))} />
+            <LinkForm initialText={draftLink} onChange={setDraftLink} onSubmit={handleSubmit} />
             <Row gap="m" paddingVertical="xs">
                 <Box flex={1} height={1} backgroundColor="outlineVariant" />
                 <Text variant="labelSmall" color="onSurfaceMuted">

@@ -17,7 +17,8 @@ import type { Item } from '@/services/api/types';
 import { LocationTabs } from './LocationTabs';
 import { OrderSheet } from './OrderSheet';
 import { useIsLibraryEmpty, useLibraryItemCount } from '../hooks/useLibraryQueries';
-import { ITEM_ORDERS, type LibraryFilter } from '../libraryRepository';
+import { ITEM_ORDERS } from '../libraryRepository';
+import { updateFilter, useFilterStore } from '../stores/filterStore';
 
 const TYPE_FILTERS = [null, ...(Object.keys(ITEM_TYPE_ICONS) as Item['type'][])];
 const ORDER_ICONS = {
@@ -27,13 +28,9 @@ const ORDER_ICONS = {
     title: ArrowDownAZ,
 };
 
-export interface FilterProps {
-    filter: LibraryFilter;
-    onFilterChange: (filter: LibraryFilter) => void;
-}
-
 /** The location tabs, the sort button and the type chips. */
-export const FilterBar: FC<FilterProps> = ({ filter, onFilterChange }) => {
+export const FilterBar: FC = () => {
+    const filter = useFilterStore();
     const { t } = useTranslation();
     const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
     const itemCount = useLibraryItemCount(filter);
@@ -45,7 +42,7 @@ export const FilterBar: FC<FilterProps> = ({ filter, onFilterChange }) => {
                 <LocationTabs
                     selectedTab={filter.tab}
                     itemCount={itemCount}
-                    onSelect={(tab) => onFilterChange({ ...filter, tab })}
+                    onSelect={(tab) => updateFilter({ tab })}
                 />
                 {!isLibraryEmpty && (
                     <IconButton
@@ -65,7 +62,7 @@ export const FilterBar: FC<FilterProps> = ({ filter, onFilterChange }) => {
                                 key={type}
                                 label={t(`library.typeFilters.${type ?? 'all'}`)}
                                 variant={type === filter.type ? 'selected' : 'plain'}
-                                onPress={() => onFilterChange({ ...filter, type })}
+                                onPress={() => updateFilter({ type })}
                             />
                         ))}
                     </Row>
@@ -80,7 +77,7 @@ export const FilterBar: FC<FilterProps> = ({ filter, onFilterChange }) => {
                     icon: ORDER_ICONS[order],
                 }))}
                 selectedOrder={filter.order}
-                onSelect={(order) => onFilterChange({ ...filter, order })}
+                onSelect={(order) => updateFilter({ order })}
                 onClose={() => setIsOrderSheetOpen(false)}
             />
         </Box>

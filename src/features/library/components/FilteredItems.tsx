@@ -13,7 +13,7 @@ import { getPagingProps } from '@/hooks/usePagedLocalQuery';
 import type { ItemSummary } from '@/services/database/itemRepository';
 
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
-import { FilterBar, type FilterProps } from './FilterBar';
+import { FilterBar } from './FilterBar';
 import { ItemMenu } from './ItemMenu';
 import { LibraryRow } from './LibraryRow';
 import { NoItemsView } from './NoItemsView';
@@ -22,19 +22,18 @@ import { ResumePanel } from './ResumePanel';
 import { useItemActions } from '../hooks/useItemActions';
 import { useLibraryItems } from '../hooks/useLibraryQueries';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useFilterStore } from '../stores/filterStore';
+import { closeSwipedRow } from '../stores/swipedRowStore';
 
-/** The scrolling part of Library: the panels, the filter bar and the rows that match `filter`. */
-export const FilteredItems: FC<FilterProps & { onAdd: () => void }> = ({
-    onAdd,
-    ...filterProps
-}) => {
+/** The scrolling part of Library: the panels, the filter bar and the matching rows. */
+export const FilteredItems: FC<{ onAdd: () => void }> = ({ onAdd }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const query = useLibraryItems(filterProps.filter);
+    const filter = useFilterStore();
+    const query = useLibraryItems(filter);
     const getActions = useItemActions();
     const refreshProps = usePullToRefresh();
     const bottomPadding = useBottomPadding();
-    const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
     const [menu, setMenu] = useState<{ item: ItemSummary; isOpen: boolean } | null>(null);
     const handleOpenMenu = useCallback((item: ItemSummary) => setMenu({ item, isOpen: true }), []);
 
@@ -42,7 +41,7 @@ export const FilteredItems: FC<FilterProps & { onAdd: () => void }> = ({
         <QueryView query={query} skeleton={<ItemRowsSkeleton />}>
             {() => (
                 <FirstSyncGate>
-                    <NoItemsView {...filterProps} onAdd={onAdd} />
+                    {!query.isPlaceholderData && <NoItemsView onAdd={onAdd} />}
                 </FirstSyncGate>
             )}
         </QueryView>
@@ -59,20 +58,20 @@ export const FilteredItems: FC<FilterProps & { onAdd: () => void }> = ({
                         <ResumePanel />
                     </>
                 }
-                bar={<FilterBar {...filterProps} />}
-                resetKey={filterProps.filter}
+                bar={<FilterBar />}
+                resetKey={filter}
                 data={query.data}
                 keyExtractor={(item) => item.id}
                 renderItem={({ item }) => (
                     <LibraryRow
                         item={item}
-                        isSwiped={item.id === swipedItemId}
+
                         getActions={getActions}
-                        onSwipe={setSwipedItemId}
+
                         onOpenMenu={handleOpenMenu}
                     />
                 )}
-                onScrollBeginDrag={() => setSwipedItemId(null)}
+                onScrollBeginDrag={closeSwipedRow}
                 emptyView={
                     <Box flexGrow={1} style={{ paddingBottom: bottomPadding }}>
                         {emptyView}

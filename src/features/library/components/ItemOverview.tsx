@@ -12,12 +12,14 @@ import { useUpdateRecord } from '@/hooks/useUpdateRecord';
 import type { TextVariant } from '@/theme/theme';
 import { getHostName, getItemTitle } from '@/utils/itemLabels';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import type { ItemDetail } from '../itemDetailRepository';
 
 /** The cover, title, author, progress and tags of an item. */
 export const ItemOverview: FC<{ item: ItemDetail }> = ({ item }) => {
     const { t } = useTranslation();
     const updateItem = useUpdateRecord('item');
+    const isNarrow = useIsNarrowLayout();
     const title = getItemTitle(item);
     const origin = item.fileFormat
         ? t(`library.detail.fileFormats.${item.fileFormat}`)
@@ -27,14 +29,14 @@ export const ItemOverview: FC<{ item: ItemDetail }> = ({ item }) => {
         <Box gap="l" marginBottom="xs">
             <Row gap="xl">
                 <Box alignSelf="flex-start">
-                    <ItemCover source={{ ...item, title }} width={112} />
+                    <ItemCover source={{ ...item, title }} width={isNarrow ? 80 : 112} />
                 </Box>
                 <Box flex={1} gap="xs">
                     <Text variant="overline" color="onSurfaceMuted" numberOfLines={2}>
                         {[t(`library.types.${item.type}`), origin].filter(Boolean).join(' · ')}
                     </Text>
                     <Text
-                        variant={getTitleVariant(title)}
+                        variant={isNarrow || !item.title ? 'titleLarge' : getTitleVariant(title)}
                         role="heading"
                         numberOfLines={6}
                         maxFontSizeMultiplier={1.4}
@@ -50,7 +52,7 @@ export const ItemOverview: FC<{ item: ItemDetail }> = ({ item }) => {
                         {item.status === 'fetching' ? (
                             <FetchingLabel />
                         ) : (
-                            <ItemProgress item={item} barWidth={96} />
+                            <ItemProgress item={item} barWidth={isNarrow ? 56 : 88} />
                         )}
                     </Box>
                 </Box>

@@ -12,25 +12,21 @@ import { FailedFetchButton } from './FailedFetchButton';
 import { type SwipeActionName, SwipeButton } from './SwipeButton';
 import { SwipeRow } from './SwipeRow';
 import type { ItemActions } from '../hooks/useItemActions';
+import { closeSwipedRow } from '../stores/swipedRowStore';
 
 const LEADING_ACTIONS: SwipeActionName[] = ['archive', 'later'];
 const TRAILING_ACTIONS: SwipeActionName[] = ['favorite', 'delete'];
 
 interface LibraryRowProps {
     item: ItemSummary;
-    isSwiped: boolean;
     getActions: (item: ItemSummary) => ItemActions;
-    /** Receives the id of `item` when the row opens, and null when it closes. */
-    onSwipe: (itemId: string | null) => void;
     onOpenMenu: (item: ItemSummary) => void;
 }
 
 /** An ItemRow whose actions are reached by swipe, long press, button and screen reader. */
 export const LibraryRow = memo<LibraryRowProps>(function LibraryRow({
     item,
-    isSwiped,
     getActions,
-    onSwipe,
     onOpenMenu,
 }) {
     const { t } = useTranslation();
@@ -38,7 +34,7 @@ export const LibraryRow = memo<LibraryRowProps>(function LibraryRow({
     const actions = getActions(item);
 
     const handleSwipeAction = (name: SwipeActionName): void => {
-        onSwipe(null);
+        closeSwipedRow();
         actions[name].onPress();
     };
     const handleLongPress = (): void => {
@@ -59,8 +55,6 @@ export const LibraryRow = memo<LibraryRowProps>(function LibraryRow({
             rowKey={item.id}
             leading={LEADING_ACTIONS.map(renderButton)}
             trailing={TRAILING_ACTIONS.map(renderButton)}
-            isOpen={isSwiped}
-            onOpenChange={(isOpen) => onSwipe(isOpen ? item.id : null)}
         >
             <ItemRow
                 item={item}

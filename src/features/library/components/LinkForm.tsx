@@ -10,13 +10,20 @@ import { TextField } from '@/components/TextField';
 
 import { findLink } from '../findLink';
 
-export const LinkForm: FC<{ onSubmit: (url: string) => void }> = ({ onSubmit }) => {
+interface LinkFormProps {
+    initialText: string;
+    onChange: (text: string) => void;
+    onSubmit: (url: string) => void;
+}
+
+export const LinkForm: FC<LinkFormProps> = ({ initialText, onChange, onSubmit }) => {
     const { t } = useTranslation();
-    const [text, setText] = useState('');
+    const [text, setText] = useState(initialText);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
     const handleChange = (value: string): void => {
         setText(value);
+        onChange(value);
         setErrorMessage(null);
     };
     const handlePaste = async (): Promise<void> => {

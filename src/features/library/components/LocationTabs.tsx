@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { playHaptic } from '@/services/haptics';
 import { MIN_TOUCH_SIZE, useAppTheme } from '@/theme/theme';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { LIBRARY_TABS, type LibraryTab } from '../libraryRepository';
 
 interface LocationTabsProps {
@@ -21,6 +22,7 @@ interface LocationTabsProps {
 export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, onSelect }) => {
     const { t } = useTranslation();
     const { colors, spacing } = useAppTheme();
+    const tabPadding = useIsNarrowLayout() ? 6 : spacing.m;
     const handlePress = (tab: LibraryTab): void => {
         playHaptic('selection');
         onSelect(tab);
@@ -28,7 +30,7 @@ export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, on
 
     return (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <Row role="tablist" paddingLeft="s">
+            <Row role="tablist" style={{ paddingLeft: spacing.xl - tabPadding }}>
                 {LIBRARY_TABS.map((tab) => {
                     const isSelected = tab === selectedTab;
                     return (
@@ -40,8 +42,8 @@ export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, on
                             flexDirection="row"
                             alignItems="center"
                             minHeight={MIN_TOUCH_SIZE}
-                            paddingHorizontal="m"
-                            style={{ gap: 6 }}
+
+                            style={{ gap: 6, paddingHorizontal: tabPadding }}
                         >
                             <Text
                                 variant={isSelected ? 'labelLarge' : 'listLabel'}
@@ -59,8 +61,8 @@ export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, on
                                     entering={FadeIn.duration(180)}
                                     style={{
                                         position: 'absolute',
-                                        left: spacing.m,
-                                        right: spacing.m,
+                                        left: tabPadding,
+                                        right: tabPadding,
                                         bottom: 0,
                                         height: 2,
                                         backgroundColor: colors.primary,

@@ -13,22 +13,18 @@ import { StatusView } from '@/components/StatusView';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 
 import { EmptyLibraryIllustration } from './EmptyLibraryIllustration';
-import type { FilterProps } from './FilterBar';
 import { useIsLibraryEmpty } from '../hooks/useLibraryQueries';
+import { updateFilter, useFilterStore } from '../stores/filterStore';
 
 const TAB_ICONS = { inbox: Inbox, later: Clock, archive: Archive, favorites: Heart };
 
 /** Says why the list has no rows: the library, the tab or the type filter is empty. */
-export const NoItemsView: FC<FilterProps & { onAdd: () => void }> = ({
-    filter,
-    onFilterChange,
-    onAdd,
-}) => {
+export const NoItemsView: FC<{ onAdd: () => void }> = ({ onAdd }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const runIfEntitled = useEntitlementGuard();
     const isLibraryEmpty = useIsLibraryEmpty();
-    const { tab, type } = filter;
+    const { tab, type } = useFilterStore();
 
     if (isLibraryEmpty === undefined) return null;
     if (isLibraryEmpty) {
@@ -46,7 +42,7 @@ export const NoItemsView: FC<FilterProps & { onAdd: () => void }> = ({
         );
     }
     if (type) {
-        const handleClear = (): void => onFilterChange({ ...filter, type: null });
+        const handleClear = (): void => updateFilter({ type: null });
         return (
             <StatusView
                 icon={ITEM_TYPE_ICONS[type]}

@@ -52,11 +52,15 @@ export const PinnedBarList: FC<PinnedBarListProps> = ({
             }),
         [scrollOffset],
     );
-    const translateY = scrollOffset.interpolate({
-        inputRange: [headerHeight - 1, headerHeight],
-        outputRange: [1, 0],
-        extrapolateRight: 'clamp',
-    });
+    const translateY = useMemo(
+        () =>
+            scrollOffset.interpolate({
+                inputRange: [headerHeight - 1, headerHeight],
+                outputRange: [1, 0],
+                extrapolateRight: 'clamp',
+            }),
+        [headerHeight, scrollOffset],
+    );
 
     const scrollToFirstRow = useEffectEvent(() => {
         const list = listRef.current;

@@ -11,34 +11,36 @@ import { ProgressLine } from '@/components/ProgressLine';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useOpenItem } from '@/hooks/useOpenItem';
+import { SHADOWS } from '@/theme/theme';
 import { formatRemainingTime, getItemTitle } from '@/utils/itemLabels';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useItemInProgress } from '../hooks/useLibraryQueries';
-
-const COVER_WIDTH = 96;
 
 /** The item that the user was last reading. It renders nothing when none is in progress. */
 export const ResumePanel: FC = () => {
     const { t } = useTranslation();
     const item = useItemInProgress();
     const openItem = useOpenItem();
+    const isNarrow = useIsNarrowLayout();
     if (!item) return null;
 
-    const time = formatRemainingTime(item);
+    const coverWidth = isNarrow ? 68 : 96;
+    const time = isNarrow ? null : formatRemainingTime(item);
     return (
         <PressableBox onPress={() => openItem(item)} marginTop="xs" marginBottom="s">
-            <FeaturedPanel minHeight={140} paddingVertical="l">
+            <FeaturedPanel minHeight={140} paddingVertical="l" style={SHADOWS.level1}>
                 <Box
                     position="absolute"
                     right={20}
                     bottom={-18}
                     style={{ transform: [{ rotate: '8deg' }] }}
                 >
-                    <ItemCover source={item} width={COVER_WIDTH} />
+                    <ItemCover source={item} width={coverWidth} />
                 </Box>
-                <Box flexGrow={1} gap="xs" style={{ marginRight: COVER_WIDTH + 12 }}>
+                <Box flexGrow={1} gap="xs" style={{ marginRight: coverWidth + 12 }}>
                     <Text variant="overline" color="brand">
-                        {t('library.continueReading')}
+                        {t('library.continue', { context: item.type })}
                     </Text>
                     <Text variant="titleLarge" color="onFeatured" numberOfLines={2} flexGrow={1}>
                         {getItemTitle(item)}

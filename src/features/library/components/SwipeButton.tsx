@@ -1,10 +1,11 @@
 import type { FC } from 'react';
 
 import { Icon } from '@/components/Icon';
-import type { MenuAction } from '@/components/MenuSheet';
 import { PressableBox } from '@/components/PressableBox';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/theme/theme';
+
+import type { ItemAction } from '../hooks/useItemActions';
 
 export const SWIPE_BUTTON_WIDTH = 68;
 
@@ -17,10 +18,11 @@ const ACTION_COLORS = {
 
 export type SwipeActionName = keyof typeof ACTION_COLORS;
 
-export const SwipeButton: FC<MenuAction & { name: SwipeActionName }> = ({
+export const SwipeButton: FC<ItemAction & { name: SwipeActionName }> = ({
     name,
     icon,
     label,
+    shortLabel = label,
     onPress,
 }) => {
     const { background, content } = ACTION_COLORS[name];
@@ -35,7 +37,7 @@ export const SwipeButton: FC<MenuAction & { name: SwipeActionName }> = ({
         >
             <Icon icon={icon} color={content} />
             <Text variant="labelSmall" color={content} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
+                {shortLabel}
             </Text>
         </PressableBox>
     );

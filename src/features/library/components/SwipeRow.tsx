@@ -1,5 +1,11 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { type FC, type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect } from 'react';
+import {
+    type FC,
+    type PropsWithChildren,
+    type ReactNode,
+    useEffect,
+    useLayoutEffect,
+    useState,
+} from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -15,6 +21,7 @@ import { Row } from '@/components/Row';
 import { playHaptic } from '@/services/haptics';
 
 import { SWIPE_BUTTON_WIDTH } from './SwipeButton';
+import { closeSwipedRow, openSwipedRow, useSwipedRowStore } from '../stores/swipedRowStore';
 
 const OPEN_OFFSET = 2 * SWIPE_BUTTON_WIDTH;
 const ACTIVATION_DISTANCE = 12;
@@ -28,45 +35,36 @@ interface SwipeRowProps extends PropsWithChildren {
     /** Two SwipeButtons each. */
     leading: ReactNode;
     trailing: ReactNode;
-    isOpen: boolean;
-    onOpenChange: (isOpen: boolean) => void;
 }
 
 /**
  * Reveals buttons on both sides of a row. ReanimatedSwipeable does not fit: its invisible trailing
  * layer covers the leading buttons, and it mounts the buttons of every row.
  */
-export const SwipeRow: FC<SwipeRowProps> = ({
-    rowKey,
-    leading,
-    trailing,
-    isOpen,
-    onOpenChange,
-    children,
-}) => {
+export const SwipeRow: FC<SwipeRowProps> = ({ rowKey, leading, trailing, children }) => {
     const offset = useSharedValue(0);
     const style = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-    const [hasButtons, setHasButtons] = useRecyclingState(false, [rowKey]);
+    const isOpen = useSwipedRowStore((state) => state.rowKey === rowKey);
+    // The buttons stay mounted until the closing animation ends.
+    const [buttonsRowKey, setButtonsRowKey] = useState<string | null>(null);
+    const hasButtons = buttonsRowKey === rowKey;
+    if (isOpen && !hasButtons) setButtonsRowKey(rowKey);
 
     useLayoutEffect(() => offset.set(0), [offset, rowKey]);
     useEffect(() => {
         if (isOpen || !hasButtons) return;
         offset.set(
             withSpring(0, SPRING, (isFinished) => {
-                if (isFinished) scheduleOnRN(setHasButtons, false);
+                if (isFinished) scheduleOnRN(setButtonsRowKey, null);
             }),
         );
-    }, [hasButtons, isOpen, offset, setHasButtons]);
+    }, [hasButtons, isOpen, offset]);
 
-    const handleStart = (): void => {
-        setHasButtons(true);
-        onOpenChange(true);
-    };
     const gesture = Gesture.Pan()
         .withTestId(`swipe-${rowKey}`)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .onStart(() => scheduleOnRN(handleStart))
+        .onStart(() => scheduleOnRN(openSwipedRow, rowKey))
         .onChange(({ changeX }) =>
             offset.set(clamp(offset.get() + changeX, -OPEN_OFFSET, OPEN_OFFSET)),
         )
@@ -77,7 +75,7 @@ export const SwipeRow: FC<SwipeRowProps> = ({
                 offset.set(withSpring(direction * OPEN_OFFSET, SPRING));
                 scheduleOnRN(playHaptic, 'impact');
             } else {
-                scheduleOnRN(onOpenChange, false);
+                scheduleOnRN(closeSwipedRow);
             }
         });
 
@@ -98,7 +96,7 @@ export const SwipeRow: FC<SwipeRowProps> = ({
                             aria-hidden
                             tabIndex={-1}
                             style={StyleSheet.absoluteFill}
-                            onPress={() => onOpenChange(false)}
+                            onPress={closeSwipedRow}
                         />
                     )}
                 </Animated.View>

@@ -34,7 +34,7 @@ export const TrashCard: FC<{ entry: TrashEntry }> = ({ entry }) => {
     };
 
     return (
-        <SurfacePanel marginHorizontal="xl" marginBottom="s" gap="m">
+        <SurfacePanel marginHorizontal="xl" marginBottom="s" padding="m" gap="m">
             {entry.entity === 'highlight' && (
                 <Text variant="quoteSmall" numberOfLines={4}>
                     {entry.text}

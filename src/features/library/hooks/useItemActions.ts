@@ -29,8 +29,13 @@ const EDIT_ICONS: Record<ItemEdit, LucideIcon> = {
     markUnread: Circle,
 };
 
+export interface ItemAction extends MenuAction {
+    /** Replaces a `label` that is too long for a swipe button. */
+    shortLabel?: string;
+}
+
 /** Each action toggles: on an archived item, `archive` moves it back to Inbox. */
-export type ItemActions = Record<'archive' | 'later' | 'favorite' | 'read' | 'delete', MenuAction>;
+export type ItemActions = Record<'archive' | 'later' | 'favorite' | 'read' | 'delete', ItemAction>;
 
 /** Returns a function that builds the actions of an item. Each applies at once and offers Undo. */
 export function useItemActions(): (item: ItemSummary) => ItemActions {
@@ -49,9 +54,11 @@ export function useItemActions(): (item: ItemSummary) => ItemActions {
 
     return useCallback(
         ({ id: itemId, location, isFavorite, isRead }) => {
-            const createAction = (edit: ItemEdit): MenuAction => ({
+            const createAction = (edit: ItemEdit): ItemAction => ({
                 icon: EDIT_ICONS[edit],
                 label: t(`library.actions.${edit}`),
+                shortLabel:
+                    edit === 'inbox' || edit === 'later' ? t(`library.tabs.${edit}`) : undefined,
                 onPress: () => editItem({ itemId, edit }),
             });
             return {

@@ -17,15 +17,11 @@ import { AddSheet } from '../components/AddSheet';
 import { FilteredItems } from '../components/FilteredItems';
 import { useIsLibraryEmpty } from '../hooks/useLibraryQueries';
 import { useSaveLink } from '../hooks/useSaveLink';
-import type { LibraryFilter } from '../libraryRepository';
-
-/** The filter under which a new item is the first row. */
-const DEFAULT_FILTER: LibraryFilter = { tab: 'inbox', type: null, order: 'newest' };
+import { showInbox } from '../stores/filterStore';
 
 export const LibraryScreen: FC = () => {
     const { t } = useTranslation();
     const today = useToday();
-    const [filter, setFilter] = useState(DEFAULT_FILTER);
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
     const isLibraryEmpty = useIsLibraryEmpty();
     const hasCompletedFirstSync = useHasCompletedFirstSync();
@@ -36,11 +32,11 @@ export const LibraryScreen: FC = () => {
 
     const handleAdd = (): void => runIfEntitled(() => setIsAddSheetOpen(true));
     const handleSaveLink = (url: string): void => {
-        setFilter({ ...DEFAULT_FILTER });
+        showInbox();
         saveLink(url);
     };
     const handleChooseFile = (): void => {
-        setFilter({ ...DEFAULT_FILTER });
+        showInbox();
         pickFiles();
     };
 
@@ -61,7 +57,7 @@ export const LibraryScreen: FC = () => {
                     />
                 </Box>
             )}
-            <FilteredItems filter={filter} onFilterChange={setFilter} onAdd={handleAdd} />
+            <FilteredItems onAdd={handleAdd} />
             {/* "Nothing saved yet" has its own Add button. */}
             {!(isLibraryEmpty && hasCompletedFirstSync) && <AddButton onPress={handleAdd} />}
             <AddSheet
