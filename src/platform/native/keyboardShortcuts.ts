@@ -1,3 +1,7 @@
 import type { KeyboardShortcuts } from '../keyboardShortcuts';
 
-export const keyboardShortcuts: KeyboardShortcuts = {};
+/** React Native reports hardware keys only inside a text field. */
+export const keyboardShortcuts: KeyboardShortcuts = {
+    isAvailable: false,
+    addKeyListener: () => () => undefined,
+};

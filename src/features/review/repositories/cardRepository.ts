@@ -12,7 +12,7 @@ import type { Schedule } from '../scheduling';
 /** Everything that a review shows of one card. */
 export type ScheduledHighlight = SourcedHighlight & Schedule;
 
-type ReviewFlag = Pick<Highlight, 'id' | 'inReview'>;
+export type ReviewFlag = Pick<Highlight, 'id' | 'inReview'>;
 
 export async function findScheduledHighlight(
     executor: SqlExecutor,

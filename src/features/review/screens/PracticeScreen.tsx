@@ -1,10 +1,10 @@
 import type { FC } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { TopAppBar } from '@/components/TopAppBar';
+import { useRouteParams } from '@/navigation/useRouteParams';
 
-export const PracticeScreen: FC = () => (
-    <Screen>
-        <TopAppBar />
-    </Screen>
-);
+import { SessionView } from '../components/session/SessionView';
+
+export const PracticeScreen: FC = () => {
+    const scope = useRouteParams<'Practice'>() ?? {};
+    return <SessionView key={JSON.stringify(scope)} request={{ kind: 'practice', scope }} />;
+};

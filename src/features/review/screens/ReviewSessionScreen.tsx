@@ -1,10 +1,11 @@
 import type { FC } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { TopAppBar } from '@/components/TopAppBar';
+import { useRouteParams } from '@/navigation/useRouteParams';
 
-export const ReviewSessionScreen: FC = () => (
-    <Screen>
-        <TopAppBar />
-    </Screen>
-);
+import { SessionView } from '../components/session/SessionView';
+
+export const ReviewSessionScreen: FC = () => {
+    const highlightIds = useRouteParams<'ReviewSession'>()?.highlightIds;
+    if (!highlightIds) return <SessionView request={{ kind: 'daily' }} />;
+    return <SessionView key={highlightIds.join()} request={{ kind: 'extra', highlightIds }} />;
+};
