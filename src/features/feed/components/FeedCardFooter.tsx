@@ -36,7 +36,7 @@ export const FeedCardFooter: FC<FeedCardFooterProps> = ({ highlight, isOnFeature
     };
 
     return (
-        <Row>
+        <Row paddingTop="xs">
             <PressableBox
                 aria-label={t('feed.openSource', { title: title || t('common.untitled') })}
                 onPress={() => openSource(highlight)}

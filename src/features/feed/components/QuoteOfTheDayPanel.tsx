@@ -15,7 +15,7 @@ export const QuoteOfTheDayPanel: FC<{ quote: SourcedHighlight }> = ({ quote }) =
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
-        <FeaturedPanel gap="l" paddingRight="s" paddingBottom="l">
+        <FeaturedPanel gap="m" paddingRight="s" paddingBottom="l">
             <PressableBox
                 paddingRight="m"
                 onPress={() => navigation.navigate('HighlightDetail', { highlightId: quote.id })}

@@ -39,6 +39,7 @@ export const ReadingSection: FC = () => {
                 icon={Mail}
                 label={t('settings.more.newsletters')}
                 subtitle={inboxAddress}
+                maxSubtitleLineCount={1}
                 value={
                     newsletterCount ? t('settings.more.newCount', { count: newsletterCount }) : ''
                 }

@@ -9,6 +9,7 @@ import { DeleteAccountRow } from '@/features/auth/components/DeleteAccountRow';
 import { SignOutRow } from '@/features/auth/components/SignOutRow';
 import { SubscriptionRow } from '@/features/billing/components/SubscriptionRow';
 import { PushNotice } from '@/features/reminders/components/PushNotice';
+import { CustomInstructionsRow } from '@/features/search/components/CustomInstructionsRow';
 import { ApiTokensRow } from '@/features/tokens/components/ApiTokensRow';
 
 import { DailyReviewSection } from '../components/DailyReviewSection';
@@ -28,7 +29,7 @@ export const SettingsScreen: FC = () => {
                     <ThemeRow />
                 </ListSection>
                 <ListSection title={t('settings.aiAndApi')}>
-                    {/*CustomInstructionsRow*/}
+                    <CustomInstructionsRow />
                     <ApiTokensRow />
                 </ListSection>
                 <ListSection title={t('settings.account')}>

@@ -7,14 +7,17 @@ import { ColumnChart } from '@/components/ColumnChart';
 import { PanelHeader } from '@/components/PanelHeader';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
-import { formatWeekday } from '@/features/review/calendar';
-import { formatShortDate } from '@/i18n/formatDate';
 
 import { PERIOD_DAY_COUNTS } from '../periods';
 import type { ReadingSummary } from '../readingSummary';
 
+const LABEL_FORMATS = {
+    week: { weekday: 'short' },
+    month: { month: 'short', day: 'numeric' },
+} as const;
+
 export const MinutesChartPanel: FC<{ summary: ReadingSummary }> = ({ summary }) => {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const navigation = useNavigation();
     const { period, totalMinutes, bars } = summary;
 
@@ -37,8 +40,7 @@ export const MinutesChartPanel: FC<{ summary: ReadingSummary }> = ({ summary }) 
 
     const averageMinutes = Math.round(totalMinutes / PERIOD_DAY_COUNTS[period]);
     const columns = bars.map(({ startDate, minutes }, index) => {
-        const label =
-            period === 'week' ? formatWeekday(startDate, 'short') : formatShortDate(startDate);
+        const label = startDate.toLocaleDateString(i18n.language, LABEL_FORMATS[period]);
         return {
             label,
             value: minutes,
