@@ -8,6 +8,7 @@ from sqlalchemy import Uuid, any_, case, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from margent.core.database import db
+from margent.files.models import Document
 from margent.imports.models import ImportedNote
 from margent.imports.parsed import ParsedItem
 from margent.library.duplicates import hash_text, hash_title, hash_url
@@ -22,7 +23,7 @@ class StoredHighlight(NamedTuple):
 
 
 class ItemIndex:
-    """Finds an item by its URL, or by its title and author as first saved or as they are now."""
+    """Finds an item by its file, its URL, or its title and author, both first and current."""
 
     def __init__(self, user_id: UUID) -> None:
         items = db.session.scalars(
@@ -30,6 +31,7 @@ class ItemIndex:
             .where(Item.user_id == user_id, Item.merged_into_id.is_(None))
             .order_by(Item.deleted_at.is_not(None), Item.created_at, Item.id)
         ).all()
+        self._user_id = user_id
         self._items_by_url = {item.url_hash: item for item in items}
         self._items_by_title: dict[str, Item] = {}
         for item in items:
@@ -41,6 +43,9 @@ class ItemIndex:
                 self._items_by_title[item.title_hash] = item
 
     def find_item(self, parsed_item: ParsedItem) -> Item | None:
+        if parsed_item.file_hash is not None:
+            documents = select(Item).join(Document).where(Document.user_id == self._user_id)
+            return db.session.scalar(documents.where(Document.file_hash == parsed_item.file_hash))
         item = self._items_by_title.get(hash_title(parsed_item.title, parsed_item.author))
         if parsed_item.source_url is None:
             return item

@@ -50,6 +50,8 @@ class ParsedItem:
     tag_names: tuple[str, ...] = ()
     source_url: str | None = None
     should_fetch: bool = False
+    file_hash: str | None = None
+    """Set if the upload itself is the content of the item."""
     location: ItemLocation = "inbox"
     is_favorite: bool = False
     is_read: bool = False
@@ -64,6 +66,8 @@ class ParsedItem:
 class ParsedImport:
     items: list[ParsedItem] = field(default_factory=list)
     """One book may occur several times; `normalize_import` merges the occurrences."""
+    duplicate_count: int = 0
+    """Repeated highlights that the parser removed. `plan_import` removes any others."""
     skipped: Counter[SkipReason] = field(default_factory=Counter)
     warnings: Counter[WarningReason] = field(default_factory=Counter)
     """Entries that are imported, but not exactly as the source has them."""

@@ -65,7 +65,9 @@ def plan_import(user_id: UUID, parsed: ParsedImport) -> ImportPlan:
     """Compare the normalized `parsed` with the library of `user_id`."""
     item_index = ItemIndex(user_id)
     matches = [(item, item_index.find_item(item)) for item in parsed.items]
-    plan = ImportPlan(parsed.skipped.copy(), parsed.warnings)
+    plan = ImportPlan(
+        parsed.skipped.copy(), parsed.warnings, duplicate_count=parsed.duplicate_count
+    )
     builder = _PlanBuilder(plan, user_id, {stored.id for _, stored in matches if stored})
     for parsed_item, stored_item in matches:
         builder.add_item(parsed_item, stored_item)

@@ -16,16 +16,20 @@ from margent.core.advisory_lock import try_advisory_lock
 from margent.core.clock import get_current_time
 from margent.core.database import db
 from margent.core.encryption import decrypt_secret
+from margent.files.service import attach_file
+from margent.files.validation import validate_file
 from margent.imports import job_files
 from margent.imports.errors import SourceError
 from margent.imports.models import ImportJob, ImportState
 from margent.imports.normalization import normalize_import, require_highlight_count_within_limit
 from margent.imports.parsed import ParsedImport
 from margent.imports.parsers.source_file import SourceFile
-from margent.imports.plan import plan_import
+from margent.imports.plan import ImportPlan, plan_import
 from margent.imports.sources import CONNECTORS, parse_file
 from margent.imports.summary import count_plan, summarize_plan
 from margent.imports.writer import write_plan
+from margent.library.models import Item
+from margent.sync.lookup import get_record
 from margent.sync.records import lock_user
 
 ACTIVE_STATES = ("uploaded", "parsing", "importing")
@@ -117,12 +121,21 @@ def _write_import(job: ImportJob) -> None:
     # Planned again, because the library may have changed since the preview.
     plan = plan_import(user.id, parsed)
     write_plan(user, plan, job.review_choice, get_current_time())
+    _attach_upload(job, plan)
     summary = summarize_plan(user, plan)
     highlight_ids = [new.id for new in plan.interleave_highlights() if new.parsed.in_review]
     summary.practice_highlight_ids = highlight_ids[: user.daily_card_count]
     job.counts = count_plan(plan).model_dump(by_alias=False)
     job.summary = summary.model_dump(mode="json", by_alias=False)
     _end_job(job, "done")
+
+
+def _attach_upload(job: ImportJob, plan: ImportPlan) -> None:
+    for item in plan.items:
+        if item.stored is None and item.parsed.file_hash is not None:
+            with job_files.get_upload_path(job).open("rb") as stream:
+                file = validate_file(stream, job.file_name or "")
+                attach_file(get_record(Item, job.user_id, item.id), file)
 
 
 def _fail_job(job: ImportJob, error: SourceError) -> None:

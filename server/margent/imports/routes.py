@@ -1,9 +1,9 @@
-from flask import Response, request
+from flask import Response
 
 from margent.auth.access import create_api_blueprint, get_current_user
-from margent.core.file_storage import MAX_UPLOAD_BYTES
 from margent.core.responses import create_empty_response, create_response
 from margent.core.task_queue import enqueue_task
+from margent.core.uploads import raise_upload_size_limit
 from margent.imports import kindle_sync, service
 from margent.imports.schemas import (
     ConfirmImportRequest,
@@ -17,16 +17,9 @@ from margent.imports.schemas import (
 )
 from margent.imports.tasks import advance_import_job
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-
 blueprint = create_api_blueprint("imports", tag="Imports")
+blueprint.before_request(raise_upload_size_limit)
 BLUEPRINTS = [blueprint]
-
-
-@blueprint.before_request
-def raise_upload_limit() -> None:
-    if request.mimetype == "multipart/form-data":
-        request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
 
 
 @blueprint.post("/imports", responses={201: ImportJobResponse})

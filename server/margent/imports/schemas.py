@@ -1,10 +1,10 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from flask_openapi import FileStorage
 from pydantic import BaseModel, Field, SecretStr, model_validator
 
 from margent.core.schemas import RequestSchema, ResponseSchema, ResponseTimestamp
+from margent.core.uploads import UploadedFile
 from margent.imports.models import (
     ImportErrorCode,
     ImportSource,
@@ -24,7 +24,7 @@ class ImportPath(BaseModel):
 
 class ImportForm(RequestSchema):
     source: ImportSource
-    file: FileStorage | None = None
+    file: UploadedFile | None = None
     file_name: Title | None = None
     """Replaces the name of `file`, which React Native sends percent-encoded."""
     source_token: SecretStr | None = Field(default=None, max_length=1000)

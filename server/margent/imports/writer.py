@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from margent.accounts.models import User
+from margent.content.fetch_queue import defer_fetches
 from margent.core.bulk_insert import copy_rows
 from margent.core.database import db
 from margent.imports.models import ImportedNote, ReviewChoice
@@ -42,6 +43,7 @@ def write_plan(
     writer.insert_items(items)
     writer.insert_highlights(highlights, review_choice)
     _append_notes(user.id, plan)
+    defer_fetches(user.id, [item.id for item in items if item.parsed.should_fetch])
 
 
 def _append_notes(user_id: UUID, plan: ImportPlan) -> None:

@@ -22,9 +22,13 @@ MIN_SATURATION = 0.1
 def map_color(value: str | None) -> HighlightColor:
     """`value` is a color name or "#rrggbb". Orange, gray and unknown colors become yellow."""
     name = (value or "").strip().lower()
-    if not HEX_COLOR.fullmatch(name):
-        return COLORS_BY_NAME.get(name, "yellow")
-    hue, saturation, _ = rgb_to_hsv(*bytes.fromhex(name[1:]))
+    if HEX_COLOR.fullmatch(name):
+        return map_rgb_color(*bytes.fromhex(name[1:]))
+    return COLORS_BY_NAME.get(name, "yellow")
+
+
+def map_rgb_color(red: float, green: float, blue: float) -> HighlightColor:
+    hue, saturation, _ = rgb_to_hsv(red, green, blue)
     if saturation < MIN_SATURATION:
         return "yellow"
     return min(HUE_DEGREES, key=lambda color: _measure_angle(hue * 360, HUE_DEGREES[color]))

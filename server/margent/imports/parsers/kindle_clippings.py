@@ -5,7 +5,12 @@ from collections import defaultdict
 
 from margent.imports.parsed import ParsedHighlight, ParsedImport, ParsedItem, SkipReason
 from margent.imports.parsers.kindle_header import parse_header
-from margent.imports.parsers.kindle_matching import Clipping, attach_notes, mark_superseded
+from margent.imports.parsers.kindle_matching import (
+    Clipping,
+    attach_notes,
+    mark_repeated,
+    mark_superseded,
+)
 from margent.imports.parsers.kindle_vocabulary import (
     EntryKind,
     find_entry_kind,
@@ -72,8 +77,10 @@ def _read_body(body: str, parsed: ParsedImport) -> str:
 def _build_book(title_line: str, clippings: list[Clipping], parsed: ParsedImport) -> ParsedItem:
     highlights = [clipping for clipping in clippings if clipping.header.kind == "highlight"]
     notes = [clipping for clipping in clippings if clipping.header.kind == "note"]
+    mark_repeated(highlights)
     highlights.sort(key=lambda clipping: clipping.header.start)
-    mark_superseded(highlights)
+    distinct_highlights = [clipping for clipping in highlights if clipping.replacement is None]
+    mark_superseded(distinct_highlights)
     title, author = split_title_line(title_line)
     book = ParsedItem(title, author, notes=attach_notes(highlights, notes))
     book.highlights = [
@@ -87,5 +94,6 @@ def _build_book(title_line: str, clippings: list[Clipping], parsed: ParsedImport
         for clipping in highlights
         if clipping.replacement is None
     ]
-    parsed.skipped["superseded"] += len(highlights) - len(book.highlights)
+    parsed.duplicate_count += len(highlights) - len(distinct_highlights)
+    parsed.skipped["superseded"] += len(distinct_highlights) - len(book.highlights)
     return book

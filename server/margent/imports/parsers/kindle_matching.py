@@ -20,6 +20,15 @@ class Clipping:
     replacement: "Clipping | None" = None
 
 
+def mark_repeated(highlights: list[Clipping]) -> None:
+    """Set `replacement` on each highlight whose text an earlier one in `highlights` has."""
+    first_by_text: dict[str, Clipping] = {}
+    for highlight in highlights:
+        first = first_by_text.setdefault(highlight.text, highlight)
+        if first is not highlight:
+            highlight.replacement = first
+
+
 def mark_superseded(highlights: list[Clipping]) -> None:
     """Set `replacement` on each highlight that was later resized.
 

@@ -1,13 +1,13 @@
 """The notebook of one book, which Kindle's apps export as HTML and its devices as CSV."""
 
-import csv
 import re
 from collections.abc import Iterable
 from typing import NamedTuple
 
+from margent.content.text import CJK_RANGES
 from margent.imports.parsed import ParsedHighlight, ParsedImport, ParsedItem
 from margent.imports.parsers.colors import map_color
-from margent.imports.parsers.csv_table import MAX_PREAMBLE_LINE_COUNT, has_columns, read_rows
+from margent.imports.parsers.csv_table import has_columns, read_preamble, read_rows
 from margent.imports.parsers.html_text import convert_html_to_text
 from margent.imports.parsers.kindle_vocabulary import (
     LOCATION_RANGE,
@@ -27,8 +27,7 @@ FIELD_TAG = re.compile(
 )
 FIELD_END_TAG = re.compile(r"</(?:div|h\d)\s*>", re.IGNORECASE)
 COLOR_CLASS = re.compile(r"highlight_(\w+)", re.IGNORECASE)
-CJK_CHARACTER = r"[\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]"
-SPACE_IN_CJK_TEXT = re.compile(f"(?<={CJK_CHARACTER}) (?={CJK_CHARACTER})")
+SPACE_IN_CJK_TEXT = re.compile(f"(?<=[{CJK_RANGES}]) (?=[{CJK_RANGES}])")
 CSV_COLUMNS = {"annotationtype", "location", "annotation"}
 # A location is 150 bytes of the book's source, which holds markup as well as text.
 MIN_TEXT_BYTES_PER_LOCATION = 75
@@ -103,9 +102,7 @@ def _parse_heading(heading: str, color_class: re.Match[str] | None) -> _Entry:
 
 def _parse_csv_preamble(file: SourceFile) -> ParsedItem:
     """The first rows are "Your Kindle Notes For:", the title, and "by" with the author."""
-    lines = file.text.split("\n", MAX_PREAMBLE_LINE_COUNT)[:MAX_PREAMBLE_LINE_COUNT]
-    rows = csv.reader(line.rstrip(",;\t ") for line in lines)
-    preamble = "\n".join(",".join(row) for row in rows if any(row))
+    preamble = "\n".join(read_preamble(file.text, CSV_COLUMNS))
     match = re.search(r"kindle.*:\n(.+)(?:\nby (.+))?", preamble, re.IGNORECASE)
     return ParsedItem(match[1], format_authors(match[2] or "")) if match else ParsedItem(file.stem)
 

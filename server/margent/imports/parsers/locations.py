@@ -1,4 +1,11 @@
-"""The values of `Highlight.location_label`, which users see."""
+"""Positions of highlights: their order, and the labels that users see."""
+
+import re
+
+
+def parse_path_steps(path: str) -> list[int]:
+    """Return the numbers of an ePub position such as "/6/24[ch9]!/4/2:15", which sort by it."""
+    return [int(step) for step in re.findall(r"\d{1,9}", re.sub(r"\[[^\[\]]*\]", "", path))]
 
 
 def format_book_location(page: object, location: object) -> str:
