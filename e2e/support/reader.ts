@@ -54,6 +54,11 @@ export async function selectText(frame: FrameLocator | Page, text: string) {
     }, text);
 }
 
+/** Scrolls to `scrollY`, or to the end if that is beyond it. */
+export function scrollReader(frame: FrameLocator | Page, scrollY: number) {
+    return frame.locator('body').evaluate((_, top) => window.scrollTo(0, top), scrollY);
+}
+
 export function pressMenuButton(page: Page, name: string) {
     return page.getByRole('toolbar', { name: 'Selection' }).getByRole('button', { name }).click();
 }

@@ -1,5 +1,5 @@
 /** Runs a reader page without the app, connected in the way that Android's WebView connects it. */
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import strings from '@/i18n/en/reader.json';
 import tokens from '@/theme/tokens.json';
@@ -18,6 +18,14 @@ import {
 } from '@reader/protocol/pageMessages';
 
 const PAGE_URL = 'http://reader.localhost/';
+
+/** The event lets a benchmark time a message inside the page. */
+const BRIDGE_SCRIPT = `window.ReactNativeWebView = {
+    postMessage(json) {
+        dispatchEvent(new CustomEvent('pagemessage', { detail: json }));
+        postToHost(json);
+    },
+}`;
 
 export const DEFAULT_APPEARANCE: PageAppearance = {
     scheme: 'light',
@@ -71,6 +79,12 @@ export async function openReaderPage(
         return messages.filter((message): message is PageMessageOf<Type> => message.type === type);
     }
 
+    async function waitForPassages() {
+        const getTarget = () => listMessages('menu').at(-1)?.target;
+        await expect.poll(getTarget).toBeTruthy();
+        return getTarget()!.passages;
+    }
+
     let resolveOpening = () => {};
     const opening = new Promise<void>((resolve) => (resolveOpening = resolve));
     await page.exposeFunction('postToHost', async (json: string) => {
@@ -85,13 +99,16 @@ export async function openReaderPage(
             await sendMessage({ type: 'resource', requestId: message.requestId, base64 });
         }
     });
-    await page.addInitScript(
-        'window.ReactNativeWebView = { postMessage: (json) => void postToHost(json) }',
-    );
+    await page.addInitScript(BRIDGE_SCRIPT);
     const body = await loadPageHtml(source.format);
     await page.route(PAGE_URL, (route) => route.fulfill({ contentType: 'text/html', body }));
     await page.goto(PAGE_URL);
     await opening;
 
-    return { sendMessage, listMessages, getLastLocation: () => listMessages('location').at(-1)! };
+    return {
+        sendMessage,
+        listMessages,
+        waitForPassages,
+        getLastLocation: () => listMessages('location').at(-1)!,
+    };
 }

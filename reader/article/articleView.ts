@@ -23,7 +23,7 @@ export function createArticleView(source: ArticleSource, registry: SectionRegist
     document.body.append(createElement('main', {}, createHeader(source), prose));
     return {
         ...createSingleSectionView(section, listHeadings(prose)),
-        pausePlayback: player?.pausePlayback,
+        player,
     };
 }
 

@@ -36,7 +36,9 @@ export function createSingleSectionView(section: Section, targets: ContentsTarge
         mountSection: async () => section,
         async restorePosition(position) {
             const offset = Number(/^offset:(\d+)$/.exec(position)?.[1]);
+            const progress = Number(/^progress:([\d.]+)$/.exec(position)?.[1]);
             if (offset > 0) scrollToReadingLine(getOffsetTop(section, offset));
+            if (progress > 0) window.scrollTo(0, progress * getMaxScrollY());
         },
         async showContentsEntry(entryIndex) {
             scrollToReadingLine(getOffsetTop(section, entryOffsets[entryIndex] ?? 0));

@@ -6,8 +6,8 @@ import { formatTimestamp } from '../media/formatTimestamp';
 import { createPlayer, type Player } from '../media/player';
 import { sendMessage } from '../page/bridge';
 import type { DocumentView } from '../page/documentView';
-import { createButton, createElement } from '../page/dom';
-import { getElementTop, getReadingLine } from '../page/geometry';
+import { createButton, createElement, hasSelection } from '../page/dom';
+import { getElementTop, getReadingLine, getReadingOffset } from '../page/geometry';
 import type { SectionRegistry } from '../page/sectionRegistry';
 import type { ArticleSource, TranscriptParagraph } from '../protocol/hostMessages';
 
@@ -19,7 +19,7 @@ export function createTranscriptView(
     const { media, transcript, chapters } = source;
     const player = media && createPlayer(media, source, handleTimeChange);
     const rows = transcript.map((paragraph) => createRow(paragraph, player));
-    const prose = createElement('div', { class: 'reader-prose reader-transcript' }, ...rows);
+    const prose = createElement('div', { class: 'reader-prose' }, ...rows);
     const header = createHeader(source);
     const chapterSelector = createButton(
         { class: 'reader-chapter-selector' },
@@ -33,6 +33,11 @@ export function createTranscriptView(
     const section = registry.addSection(0, prose);
     const rowOffsets = rows.map((row) => getOffset(section.textIndex, row, 0));
     const view = createSingleSectionView(section, listChapterTargets(source, rows));
+
+    function getRowSeconds(textOffset: number): number {
+        const rowIndex = findLastLeadingIndex(rowOffsets, (rowOffset) => rowOffset <= textOffset);
+        return Math.floor(transcript[rowIndex]?.start ?? 0);
+    }
 
     function handleTimeChange(seconds: number): void {
         const chapterIndex = findLastLeadingIndex(chapters, ({ start }) => start <= seconds);
@@ -55,14 +60,17 @@ export function createTranscriptView(
 
     return {
         ...view,
-        pausePlayback: player?.pausePlayback,
+        player,
+        async restorePosition(position) {
+            await view.restorePosition(position);
+            if (window.scrollY > 0) player?.seekTo(getRowSeconds(getReadingOffset(section)));
+        },
         async showContentsEntry(entryIndex) {
             await view.showContentsEntry(entryIndex);
             player?.seekTo(chapters[entryIndex]?.start ?? 0);
         },
         describeSpan(_, span) {
-            const rowIndex = findLastLeadingIndex(rowOffsets, (offset) => offset <= span.start);
-            const seconds = Math.floor(transcript[rowIndex]?.start ?? 0);
+            const seconds = getRowSeconds(span.start);
             const sortOrder = seconds + span.start / section.textIndex.text.length;
             return { seconds, sortOrder, locationLabel: formatTimestamp(seconds) };
         },
@@ -71,8 +79,7 @@ export function createTranscriptView(
 
 function isInView(element: Element): boolean {
     const { top, bottom } = element.getBoundingClientRect();
-    const isSelecting = document.getSelection()?.isCollapsed === false;
-    return !isSelecting && bottom > getReadingLine() && top < window.innerHeight;
+    return !hasSelection() && bottom > getReadingLine() && top < window.innerHeight;
 }
 
 function createRow(paragraph: TranscriptParagraph, player: Player | null): HTMLElement {

@@ -77,7 +77,7 @@ async function decodeImage(
     try {
         image.src = href.startsWith('data:')
             ? href
-            : await createImageUrl(await archive.readBlob(path), path);
+            : await createImageUrl(await archive.readBlob(path));
         await image.decode();
     } catch {
         // decode() also rejects when memory is short, and such an image still shows.

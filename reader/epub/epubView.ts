@@ -94,6 +94,7 @@ export async function createEpubView(
             sortOrder: section.index + getTextFraction(section, start),
         }),
         updateSections: extendWindow,
+        hasMoreSections: () => registry.listSections().at(-1)?.index !== spine.length - 1,
     };
 }
 

@@ -4,10 +4,14 @@ import { resolveHref } from './resolveHref';
 /** The declarations that carry meaning, such as emphasis and verse. The reader sets the others. */
 const ALLOWED_VALUES: Record<string, RegExp> = {
     display: /^(none|block|inline)$/,
+    float: /^right$/,
     'font-style': /^\w+$/,
     'font-variant-caps': /^[\w-]+$/,
     'font-weight': /^\w+$/,
     'list-style-type': /^[\w-]+$/,
+    'margin-bottom': /^[12](\.\d+)?em$/,
+    'margin-left': /^[1-3](\.\d+)?em$/,
+    'margin-top': /^[12](\.\d+)?em$/,
     'text-align': /^(center|right)$/,
     'text-decoration-line': /^[\w-]+$/,
     'text-transform': /^\w+$/,

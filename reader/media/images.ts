@@ -6,7 +6,7 @@ export async function loadImage(image: HTMLImageElement, url: string): Promise<v
     try {
         if (url.startsWith('/')) {
             const bytes = await requestResource({ kind: 'image', url });
-            image.src = await createImageUrl(new Blob([bytes]), url);
+            image.src = await createImageUrl(new Blob([bytes]));
         } else {
             image.src = url;
         }

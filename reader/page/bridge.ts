@@ -26,7 +26,8 @@ export function sendMessage(message: PageMessage): void {
 export function connectToHost(onMessage: (message: HostMessage) => void): () => void {
     function handleEvent(event: MessageEvent<string>): void {
         // The native WebView dispatches events with no origin. Embedded players have one.
-        if (event.origin !== '' && event.source !== window.parent) return;
+        const isFromParent = window.parent !== window && event.source === window.parent;
+        if (event.origin !== '' && !isFromParent) return;
         const message = JSON.parse(event.data) as HostMessage;
         if (message.type === 'resource') pendingRequests.get(message.requestId)?.(message.base64);
         else onMessage(message);

@@ -1,5 +1,6 @@
 import type { Section } from './sectionRegistry';
 import type { TextSpan } from '../anchoring/anchor';
+import type { Player } from '../media/player';
 import type { ContentsEntry, ReadingLocation } from '../protocol/pageMessages';
 
 export interface SpanDetails {
@@ -29,6 +30,8 @@ export interface DocumentView {
     describeSpan(section: Section, span: TextSpan): SpanDetails;
     /** Renders the sections near the viewport. `isIdle` is false while the page scrolls. */
     updateSections?(isIdle: boolean): void;
+    /** Whether later sections have yet to be added below the end of the page. */
+    hasMoreSections?(): boolean;
     setZoom?(zoom: number): void;
-    pausePlayback?(): void;
+    player?: Player | null;
 }

@@ -18,3 +18,7 @@ export function createButton(
     button.addEventListener('click', onClick);
     return button;
 }
+
+export function hasSelection(): boolean {
+    return document.getSelection()?.isCollapsed === false;
+}

@@ -2,6 +2,7 @@ import { formatQuote } from '../anchoring/anchor';
 import { createTextIndex } from '../anchoring/textIndex';
 
 const REFERENCE_LABEL = /^[[(]?(\d{1,4}|[a-z*†‡§])[\])]?$/;
+const BACKLINK_LABEL = /^([↩↑^].?|back|return)$/i;
 const MAX_FOOTNOTE_LENGTH = 4000;
 
 /** Returns the text of the note at `target`, or null unless `link` is a footnote reference. */
@@ -12,7 +13,10 @@ export function readFootnote(link: HTMLAnchorElement, target: Element | null): s
     const isReference = REFERENCE_LABEL.test(label) && (isRaised || /^\W/.test(label));
     if (!isReference || !target) return null;
 
-    const note = target.closest('li, p, aside, dd, div') ?? target;
-    const text = formatQuote(createTextIndex(note).text.replace(/↩[\ufe0e\ufe0f]?/g, ''));
+    const note = (target.closest('li, p, aside, dd, div') ?? target).cloneNode(true) as Element;
+    for (const innerLink of note.querySelectorAll('a[href*="#"]')) {
+        if (BACKLINK_LABEL.test(innerLink.textContent.trim())) innerLink.remove();
+    }
+    const text = formatQuote(createTextIndex(note).text);
     return text !== '' && text.length <= MAX_FOOTNOTE_LENGTH ? text : null;
 }

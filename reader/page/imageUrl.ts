@@ -1,6 +1,7 @@
-/** Returns a URL that shows `content`, the image file at `path`. */
-export async function createImageUrl(content: Blob, path: string): Promise<string> {
-    if (!/\.svg$/i.test(path)) return URL.createObjectURL(content);
-    // SVG needs a declared type, and can hold scripts. A data URL, unlike a blob URL, has no origin.
+/** Returns a URL that shows `content`. Browsers detect every image format but SVG from its bytes. */
+export async function createImageUrl(content: Blob): Promise<string> {
+    const isSvg = (await content.slice(0, 64).text()).trimStart().startsWith('<');
+    if (!isSvg) return URL.createObjectURL(content);
+    // An SVG can hold scripts. Opened on its own, a blob URL would run them with this page's origin.
     return `data:image/svg+xml,${encodeURIComponent(await content.text())}`;
 }

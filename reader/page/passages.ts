@@ -50,6 +50,7 @@ export async function showPassage(view: DocumentView, passage: Passage): Promise
     const span = section.locateAnchor(anchor) ?? { start: 0, end: 0 };
     scrollToReadingLine(getOffsetTop(section, span.start) - CONTEXT_HEIGHT);
     window.setTimeout(showSpanOverlay(section, span, 'reader-emphasis'), EMPHASIS_DURATION_MS);
+    if (anchor.seconds !== undefined) view.player?.seekTo(anchor.seconds);
     return true;
 }
 

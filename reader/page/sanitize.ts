@@ -28,6 +28,8 @@ export function createProseElement(content: string | Node): HTMLElement {
         image.removeAttribute('src');
     }
     for (const table of fragment.querySelectorAll('table')) {
+        // A table of one column only lays out text, as older books do for verse.
+        if (!table.querySelector('th, td + td')) continue;
         const scroller = createElement('div', { class: 'reader-table', tabindex: '0' });
         table.replaceWith(scroller);
         scroller.append(table);

@@ -9,7 +9,7 @@ const END_DISTANCE = 48;
 
 export interface ScrollTracker {
     /** Runs `navigate`, which can scroll and replace sections, and then reports the location. */
-    runNavigation(navigate: () => Promise<unknown> | void): Promise<void>;
+    runNavigation(navigate: () => Promise<void>): Promise<void>;
 }
 
 /**
@@ -41,7 +41,8 @@ export function trackScrolling(view: DocumentView): ScrollTracker {
         const distance = window.scrollY - reportedScrollY;
         reportedScrollY = window.scrollY;
         const direction = distance > 0 && window.scrollY > 0 ? 'down' : 'up';
-        const isAtEnd = getMaxScrollY() - window.scrollY < END_DISTANCE;
+        const isAtEnd =
+            getMaxScrollY() - window.scrollY < END_DISTANCE && !view.hasMoreSections?.();
         const location = view.getLocation();
         sendMessage({
             type: 'location',
@@ -58,12 +59,12 @@ export function trackScrolling(view: DocumentView): ScrollTracker {
         if (window.scrollY === anchor.scrollY) return;
         hasMoved = true;
         anchor = createAnchor();
-        view.updateSections?.(false);
-        reportTimer ??= window.setTimeout(reportLocation, REPORT_INTERVAL_MS);
-        scheduleIdleUpdate();
+        scheduleUpdates();
     }
 
-    function scheduleIdleUpdate(): void {
+    function scheduleUpdates(): void {
+        view.updateSections?.(false);
+        reportTimer ??= window.setTimeout(reportLocation, REPORT_INTERVAL_MS);
         window.clearTimeout(idleTimer);
         idleTimer = window.setTimeout(() => view.updateSections?.(true), IDLE_TIMEOUT_MS);
     }
@@ -71,7 +72,7 @@ export function trackScrolling(view: DocumentView): ScrollTracker {
     window.addEventListener('scroll', handleScroll, { passive: true });
     new ResizeObserver(() => {
         correctLayoutShift();
-        scheduleIdleUpdate();
+        scheduleUpdates();
     }).observe(document.body);
     reportLocation();
 
@@ -81,8 +82,7 @@ export function trackScrolling(view: DocumentView): ScrollTracker {
             hasMoved = true;
             anchor = createAnchor();
             reportedScrollY = window.scrollY;
-            reportLocation();
-            scheduleIdleUpdate();
+            scheduleUpdates();
         },
     };
 }

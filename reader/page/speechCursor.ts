@@ -1,4 +1,5 @@
 import type { DocumentView } from './documentView';
+import { hasSelection } from './dom';
 import { getOffsetTop, getReadingLine, getReadingOffset } from './geometry';
 import { getSpanText } from './passages';
 import type { Section } from './sectionRegistry';
@@ -42,7 +43,7 @@ export function createSpeechCursor(view: DocumentView): SpeechCursor {
         if (!span) return null;
         const removeOverlay = showSpanOverlay(section, span, 'reader-spoken');
         current = { sectionIndex: section.index, end: span.end, removeOverlay };
-        scrollSpanIntoView(section, span);
+        if (!hasSelection()) scrollSpanIntoView(section, span);
         return getSpanText(view, section, span);
     }
 

@@ -62,6 +62,12 @@ function createMessageHandler(view: DocumentView, registry: SectionRegistry): Me
     const speechCursor = createSpeechCursor(view);
     handleTaps(menu, (link) => runNavigation(() => view.followLink(link)));
 
+    /** Speech continues from where `navigate` leads. */
+    function runJump(navigate: () => Promise<void>): Promise<void> {
+        speechCursor.resetCursor();
+        return runNavigation(navigate);
+    }
+
     return (message) => {
         switch (message.type) {
             case 'setAppearance':
@@ -73,19 +79,19 @@ function createMessageHandler(view: DocumentView, registry: SectionRegistry): Me
             case 'clearSelection':
                 return menu.clearSelection();
             case 'showContentsEntry':
-                return runNavigation(() => view.showContentsEntry(message.entryIndex));
+                return runJump(() => view.showContentsEntry(message.entryIndex));
             case 'showSection':
-                return runNavigation(async () => {
+                return runJump(async () => {
                     const { element } = await view.mountSection(message.sectionIndex);
                     scrollToReadingLine(getElementTop(element));
                 });
             case 'showPassage':
-                return runNavigation(async () => {
+                return runJump(async () => {
                     const isFound = await showPassage(view, message.passage);
                     if (!isFound) sendMessage({ type: 'passageMissing' });
                 });
             case 'advanceSpeech':
-                view.pausePlayback?.();
+                view.player?.pausePlayback();
                 return runNavigation(async () => {
                     sendMessage({ type: 'sentence', text: await speechCursor.advanceCursor() });
                 });

@@ -1,4 +1,5 @@
 import { sendMessage } from './bridge';
+import { hasSelection } from './dom';
 import type { SelectionMenu } from './selectionMenu';
 import { MARK_SELECTOR } from '../anchoring/marks';
 
@@ -17,7 +18,7 @@ export function handleTaps(
         const link = element.closest<HTMLAnchorElement>('a[href]');
         if (link) event.preventDefault();
         if (element.closest('button, input, summary, video, audio')) return;
-        if (document.getSelection()?.isCollapsed === false) return;
+        if (hasSelection()) return;
 
         const highlightId = element.closest<HTMLElement>(MARK_SELECTOR)?.dataset.highlightId;
         const url = link?.getAttribute('href') ?? '';

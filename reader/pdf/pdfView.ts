@@ -3,7 +3,6 @@ import { type PagePoint, readOutline, resolveDestination } from './outline';
 import { renderTextLayer } from './pageLayers';
 import { createPageList } from './pageList';
 import { enableZoom } from './zoom';
-import { findLastLeadingIndex } from '../anchoring/binarySearch';
 import { createTextIndex } from '../anchoring/textIndex';
 import { sendMessage } from '../page/bridge';
 import type { DocumentView } from '../page/documentView';
@@ -70,7 +69,7 @@ export async function createPdfView(
                 position: `page:${pageIndex + 1};offset:${offset.toFixed(4)}`,
                 progress: (pageIndex + offset) / pdf.numPages,
                 sectionIndex: pageIndex,
-                entryIndex: findLastLeadingIndex(outline, isPassed),
+                entryIndex: outline.findLastIndex(isPassed),
             };
         },
         createScrollAnchor() {

@@ -4,7 +4,7 @@
 }
 
 .reader-pages {
-    padding: 12px 8px 0;
+    padding-top: 12px;
 }
 
 .reader-page {
@@ -12,7 +12,8 @@
     --scale-round-y: 1px;
     position: relative;
     aspect-ratio: var(--pageAspectRatio);
-    margin-bottom: 10px;
+    /* Percentages make the whole layout scale with the zoom. */
+    margin: 0 2% 2.5%;
     background: var(--surface);
     outline: 1px solid var(--outlineVariant);
     contain: strict;
@@ -69,5 +70,5 @@
 }
 
 [data-scheme='dark'] .reader-text-layer {
-    mix-blend-mode: lighten;
+    mix-blend-mode: screen;
 }

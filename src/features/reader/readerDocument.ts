@@ -23,3 +23,9 @@ export function findPassage(
     if (highlight) return { anchor: highlight.anchor, text: highlight.text };
     return passageText ? { anchor: '', text: passageText } : null;
 }
+
+/** A finished item opens at its start. An imported one can have a `progress` but no `position`. */
+export function getInitialPosition({ position, progress }: Item): string {
+    if (progress === 1) return '';
+    return position || `progress:${progress}`;
+}

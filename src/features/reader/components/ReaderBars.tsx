@@ -54,7 +54,11 @@ export const ReaderBars: FC<{ channel: ReaderChannel; document: ReaderDocument }
                     />
                 )}
             </Box>
-            <SlidingBar edge="bottom" height={toolbarHeight} isVisible={areBarsVisible}>
+            <SlidingBar
+                edge="bottom"
+                height={toolbarHeight}
+                isVisible={areBarsVisible && location !== undefined}
+            >
                 <ReaderToolbar
                     isListening={isListening}
                     onListenPress={isListening ? speech.stopSpeech : speech.playSpeech}

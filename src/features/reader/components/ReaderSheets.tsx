@@ -1,4 +1,6 @@
-import type { FC } from 'react';
+import { memo } from 'react';
+
+import { AskSheet } from '@/features/search/components/AskSheet';
 
 import { usePageMessage } from '../hooks/usePageMessage';
 import type { ReaderChannel } from '../readerChannel';
@@ -17,12 +19,13 @@ interface ReaderSheetsProps {
     onChange: (openSheet: ReaderSheetName | null) => void;
 }
 
-export const ReaderSheets: FC<ReaderSheetsProps> = ({
+/** Memoized, because its parent renders again for each step of a scroll. */
+export const ReaderSheets = memo(function ReaderSheets({
     channel,
     document: { item, highlights },
     openSheet,
     onChange,
-}) => {
+}: ReaderSheetsProps) {
     const hasPages = item.fileFormat === 'pdf';
     const handleClose = (): void => onChange(null);
     const handleOpenPassage = (reference: PassageReference): void => {
@@ -52,7 +55,13 @@ export const ReaderSheets: FC<ReaderSheetsProps> = ({
                 isOpen={openSheet === 'appearance'}
                 onClose={handleClose}
             />
+            <AskSheet
+                itemId={item.id}
+                isOpen={openSheet === 'ask'}
+                onOpenPassage={handleOpenPassage}
+                onClose={handleClose}
+            />
             <FootnoteSheet channel={channel} />
         </>
     );
-};
+});

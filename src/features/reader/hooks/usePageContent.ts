@@ -5,7 +5,7 @@ import type { PageHighlight } from '@reader/protocol/hostMessages';
 
 import { buildDocumentSource } from '../documentSource';
 import type { ReaderChannel } from '../readerChannel';
-import type { ReaderDocument } from '../readerDocument';
+import { getInitialPosition, type ReaderDocument } from '../readerDocument';
 import { usePageAppearance } from './usePageAppearance';
 import { usePageMessage } from './usePageMessage';
 
@@ -36,7 +36,7 @@ export function usePageContent(
             language: item.language,
             appearance,
             highlights: pageHighlights,
-            position: item.position,
+            position: getInitialPosition(item),
             // A page that loads again, after the system ended its process, resumes at `position`.
             passage: hasLoadedRef.current ? null : initialPassage,
         });
