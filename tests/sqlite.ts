@@ -5,12 +5,16 @@ import type { SqlConnection, Sqlite, SqlValue } from '@/platform/sqlite';
 /** Opens real SQLite in Node, behind the interface that expo-sqlite has in the app. */
 export function openNodeConnection(path = ':memory:'): SqlConnection {
     const database = new BetterSqlite(path);
+    const statements = new Map<string, BetterSqlite.Statement<[SqlValue[]]>>();
+    const getStatement = (sql: string) => {
+        if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+        return statements.get(sql)!;
+    };
     return {
         executeScript: (sql) => callSqlite(() => void database.exec(sql)),
-        runStatement: (sql, values = []) =>
-            callSqlite(() => database.prepare(sql).run(values).changes),
+        runStatement: (sql, values = []) => callSqlite(() => getStatement(sql).run(values).changes),
         selectRows: <Row>(sql: string, values: SqlValue[] = []) =>
-            callSqlite(() => database.prepare(sql).all(values) as Row[]),
+            callSqlite(() => getStatement(sql).all(values) as Row[]),
         closeConnection: () => callSqlite(() => void database.close()),
     };
 }

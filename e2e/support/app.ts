@@ -1,9 +1,11 @@
 import { type Browser, expect, type Page } from '@playwright/test';
 
 import { type Account, type AccountPreset, createAccount } from './accounts';
+import { installStatementInterceptor } from './databaseFaults';
 
 /** Opens the app with a cached session, as on a device where `account` has just signed in. */
 export async function openApp(page: Page, account: Account) {
+    await installStatementInterceptor(page);
     await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html' }), {
         times: 1,
     });

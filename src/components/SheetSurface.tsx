@@ -82,6 +82,7 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
                 animationConfigs={OPEN_ANIMATION}
                 topInset={insets.top + spacing.l}
                 enablePanDownToClose
+                overDragResistanceFactor={0}
                 activeOffsetY={[-8, 8]}
                 keyboardBlurBehavior="restore"
                 onChange={() => setHasOpened(true)}

@@ -115,7 +115,7 @@ CREATE TABLE reviewLogs (
     repetitions INTEGER,
     dueAt TEXT
 ) STRICT;
-CREATE INDEX reviewLogsByHighlight ON reviewLogs (highlightId);
+CREATE INDEX reviewLogsByHighlight ON reviewLogs (highlightId, createdAt);
 
 CREATE TABLE readingSessions (
     id TEXT PRIMARY KEY,
