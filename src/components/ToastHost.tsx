@@ -31,7 +31,7 @@ export const ToastHost: FC = () => {
     );
 };
 
-const ToastMessage: FC<ToastContent> = ({ message, icon, onUndo }) => {
+const ToastMessage: FC<ToastContent> = ({ message, icon, isRaised, onUndo }) => {
     const { t } = useTranslation();
     const handleUndo = (): void => {
         Toast.hide();
@@ -46,6 +46,7 @@ const ToastMessage: FC<ToastContent> = ({ message, icon, onUndo }) => {
             alignSelf="stretch"
             minHeight={52}
             marginHorizontal="l"
+            marginBottom={isRaised ? 'xxl' : 'none'}
             paddingHorizontal="l"
             gap="m"
             borderRadius="control"

@@ -8,6 +8,8 @@ import type { LucideIcon } from './Icon';
 export interface ToastContent {
     message: string;
     icon?: LucideIcon;
+    /** Clears bottom controls that are taller than the tab bar. */
+    isRaised?: boolean;
     /** Adds an Undo button. */
     onUndo?: () => void;
 }
