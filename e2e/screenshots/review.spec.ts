@@ -84,10 +84,19 @@ test('card actions', async ({ page }) => {
 
     await pressButton(page, 'Edit');
     await pressButton(page, /note$/);
+    await expect(page.getByRole('textbox')).toBeFocused();
     await page.getByRole('textbox').fill('Coming back to it is the whole exercise.');
     await captureScreen(page, 'review-edit-note');
     await pressButton(page, 'Save');
     await captureScreen(page, 'review-recall-revealed');
+
+    await pressButton(page, 'Edit');
+    await pressButton(page, 'Edit tags');
+    await captureScreen(page, 'review-edit-tags');
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Share');
+    await captureScreen(page, 'review-share');
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
     await pressButton(page, 'More');
     await captureScreen(page, 'review-more-menu');
@@ -146,6 +155,36 @@ test('first days', async ({ page }) => {
     await pressButton(page, /^Practice/);
     await expect(page.getByText('Nothing to practice')).toBeVisible();
     await captureScreen(page, 'practice-empty');
+});
+
+test('deferred highlights', async ({ page }) => {
+    const account = await createAccount();
+    const device = await createDevice(account);
+    await device.updateRecord('user', account.user.id, { dailyCardCount: 5 });
+    for (let index = 0; index < 20; index++) {
+        const highlightId = await createHighlight(device.store, { text: `Highlight ${index}` });
+        await device.updateRecord('reviewCard', highlightId, { isDeferred: true });
+    }
+    await device.syncStore();
+    await moveClockToTomorrow(page);
+    await openApp(page, account);
+    await page.getByRole('tab', { name: 'Review, 5 cards due' }).click();
+    await pressButton(page, 'Start review');
+    await pressButton(page, 'Got it');
+    await gradeCards(page, 5);
+    await expect(page.getByText('Review complete')).toBeVisible();
+    await captureScreen(page, 'review-summary-deferred');
+    await pressButton(page, 'Done');
+    await captureScreen(page, 'review-home-deferred');
+});
+
+test('grade history', async ({ page }) => {
+    await openNewAccount(page, 'library');
+    await openTab(page, 'Review');
+    for (const name of ['Start review', 'More', 'Open source']) await pressButton(page, name);
+    await page.getByText('Due today').first().click();
+    await pressButton(page, /^Grade history/);
+    await captureScreen(page, 'review-grade-history');
 });
 
 for (const [state, interceptStatements] of [

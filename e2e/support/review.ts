@@ -53,4 +53,5 @@ export async function startReview(page: Page, quotations: Quotation[]) {
     await openTab(page, 'Review');
     await pressButton(page, 'Start review');
     await expect(page.getByText(`1 of ${quotations.length}`, { exact: true })).toBeVisible();
+    return account;
 }

@@ -13,7 +13,8 @@ import type { ColorName } from '@/theme/theme';
 
 import { formatLocalDate } from '../localDay';
 
-type DayStatus = 'reviewed' | 'reviewedToday' | 'pendingToday' | 'missed' | 'future';
+/** A day is `untracked` if it is in the future or before the first review. */
+type DayStatus = 'reviewed' | 'reviewedToday' | 'pendingToday' | 'missed' | 'untracked';
 
 interface DayStyle {
     content: ColorName;
@@ -23,27 +24,27 @@ interface DayStyle {
     icon?: LucideIcon;
 }
 
+const WEEK_STYLES: Record<DayStatus, DayStyle> = {
+    reviewed: { icon: Check, content: 'accent', fill: 'accentContainer' },
+    reviewedToday: { icon: Flame, content: 'onAccent', fill: 'accent' },
+    pendingToday: { content: 'accent', border: 'accent' },
+    missed: { icon: Minus, content: 'onSurfaceMuted', fill: 'surfaceVariant' },
+    untracked: { content: 'onSurfaceMuted', border: 'outlineVariant' },
+};
+
 const DAY_STYLES: Record<'week' | 'featuredWeek' | 'month', Record<DayStatus, DayStyle>> = {
-    week: {
-        reviewed: { icon: Check, content: 'accent', fill: 'accentContainer' },
-        reviewedToday: { icon: Flame, content: 'onAccent', fill: 'accent' },
-        pendingToday: { content: 'accent', border: 'accent' },
-        missed: { icon: Minus, content: 'onSurfaceMuted', fill: 'surfaceVariant' },
-        future: { content: 'onSurfaceMuted', border: 'outlineVariant' },
-    },
+    week: WEEK_STYLES,
     featuredWeek: {
         reviewed: { icon: Check, content: 'brand', fill: 'featuredTrack' },
         reviewedToday: { icon: Flame, content: 'onBrand', fill: 'brand' },
         pendingToday: { content: 'brand', border: 'brand' },
         missed: { icon: Minus, content: 'onFeaturedMuted', fill: 'featuredTrack' },
-        future: { content: 'onFeaturedMuted', border: 'featuredTrack' },
+        untracked: { content: 'onFeaturedMuted', border: 'featuredTrack' },
     },
     month: {
-        reviewed: { icon: Check, content: 'accent', fill: 'accentContainer' },
-        reviewedToday: { icon: Flame, content: 'onAccent', fill: 'accent' },
-        pendingToday: { content: 'accent', border: 'accent' },
+        ...WEEK_STYLES,
         missed: { content: 'onSurfaceVariant' },
-        future: { content: 'onSurfaceMuted' },
+        untracked: { content: 'onSurfaceMuted' },
     },
 };
 
@@ -92,8 +93,10 @@ export const StreakDay: FC<StreakDayProps> = ({ date, today, reviewDates, varian
 };
 
 function getDayStatus(date: Date, today: Date, reviewDates: string[]): DayStatus {
-    const isReviewed = reviewDates.includes(formatLocalDate(date));
+    const localDate = formatLocalDate(date);
+    const [firstReviewDate = localDate] = reviewDates;
+    const isReviewed = reviewDates.includes(localDate);
     if (isSameDay(date, today)) return isReviewed ? 'reviewedToday' : 'pendingToday';
     if (isReviewed) return 'reviewed';
-    return date < today ? 'missed' : 'future';
+    return date < today && localDate > firstReviewDate ? 'missed' : 'untracked';
 }

@@ -18,6 +18,7 @@ export function useSetInReview(): (update: InReviewUpdate) => void {
         onSuccess: (_, { highlightIds, inReview }) =>
             showToast({
                 icon: Layers,
+                isRaised: true,
                 message: t(inReview ? 'review.schedule.added' : 'review.schedule.removed', {
                     count: highlightIds.length,
                 }),

@@ -11,19 +11,19 @@ export interface MaskedWord extends Word {
 }
 
 export function maskWords(text: string, hiddenPhrases: TextSpan[]): MaskedWord[] {
-    const maskedWords: MaskedWord[] = [];
-    for (const word of splitWords(text)) {
-        const previousWord = maskedWords.at(-1);
-        const separator = text.slice(previousWord ? getEndOffset(previousWord) : 0, word.offset);
-        const prefix = previousWord ? extractPrefix(separator) : separator;
-        if (previousWord) {
-            previousWord.suffix = separator.slice(0, separator.length - prefix.length);
-        }
-        const suffix = text.slice(getEndOffset(word));
-        const isHidden = overlapsAnySpan(word, hiddenPhrases);
-        maskedWords.push({ ...word, prefix, suffix, isHidden });
-    }
-    return maskedWords;
+    const words = splitWords(text);
+    const startOffsets = words.map((word, index) => {
+        const previousWord = words[index - 1];
+        if (!previousWord) return 0;
+        const separator = text.slice(getEndOffset(previousWord), word.offset);
+        return word.offset - extractPrefix(separator).length;
+    });
+    return words.map((word, index) => ({
+        ...word,
+        prefix: text.slice(startOffsets[index], word.offset),
+        suffix: text.slice(getEndOffset(word), startOffsets[index + 1]),
+        isHidden: overlapsAnySpan(word, hiddenPhrases),
+    }));
 }
 
 /** Returns the text of `words` with `replacement` in place of each run of hidden words. */

@@ -5,9 +5,12 @@ import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-nativ
 
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
+import { SHADOWS } from '@/theme/theme';
 
 import { GRADE_COLORS } from '../../gradeColors';
 import { SWIPE_DISTANCE, type SwipeGrade } from '../../swipe';
+
+const SOURCE_LINE_CLEARANCE = 76;
 
 interface SwipeLabelProps {
     grade: SwipeGrade;
@@ -36,10 +39,12 @@ export const SwipeLabel: FC<SwipeLabelProps> = ({ grade, dragDistance }) => {
                 borderColor={text}
             >
                 <Box
+                    top={SOURCE_LINE_CLEARANCE}
                     paddingHorizontal="xxl"
-                    paddingVertical="l"
+                    paddingVertical="m"
                     borderRadius="control"
                     backgroundColor={container}
+                    style={SHADOWS.level2}
                 >
                     <Text variant="titleLarge" color={text} maxFontSizeMultiplier={1.4}>
                         {t(`review.grades.${grade}`)}

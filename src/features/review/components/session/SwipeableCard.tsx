@@ -66,6 +66,7 @@ export const SwipeableCard: FC<SwipeableCardProps> = ({
     }, [dragDistance, isMotionReduced, offsetX, opacity, position, scale]);
 
     const panGesture = Gesture.Pan()
+        .withTestId('cardSwipe')
         .enabled(onSwipe !== undefined)
         .activeOffsetX([-16, 16])
         .failOffsetY([-16, 16])

@@ -23,8 +23,8 @@ export const StreakRingPanel: FC<{ streak: StreakWithDates }> = ({ streak }) => 
     const { title, detail } = describeStreak(streak);
 
     return (
-        <FeaturedPanel paddingTop="xxl" gap="l">
-            <Box alignItems="center" gap="xxs">
+        <FeaturedPanel flexGrow={1} maxHeight={460} paddingTop="xxl" gap="l">
+            <Box flexGrow={1} alignItems="center" justifyContent="center" gap="xxs">
                 <ProgressRing fraction={1} diameter={164}>
                     <Icon icon={Flame} size={26} color="brand" isFilled />
                     <Animated.View style={{ transform: [{ scale }] }}>
