@@ -11,7 +11,7 @@ import type { SubscriptionState } from '../subscriptionState';
 
 const ILLUSTRATION_WIDTH = 165;
 const COVERS = [
-    { title: 'Walden', author: 'Thoreau', designIndex: 0, left: 0, top: 26, rotate: '-10deg' },
+    { title: '', author: '', designIndex: 0, left: 0, top: 26, rotate: '-10deg' },
     { title: 'Meditations', author: 'Aurelius', designIndex: 9, left: 48, top: -4, rotate: '8deg' },
 ];
 
@@ -43,7 +43,7 @@ export const PaywallHeader: FC<{ state: SubscriptionState }> = ({ state }) => {
                 <Box width={ILLUSTRATION_WIDTH} height={120}>
                     {COVERS.map(({ designIndex, left, top, rotate, ...source }) => (
                         <Box
-                            key={source.title}
+                            key={designIndex}
                             position="absolute"
                             style={{ left, top, transform: [{ rotate }] }}
                         >

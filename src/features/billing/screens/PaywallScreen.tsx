@@ -3,6 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/ActionButton';
 import { InlineBanner } from '@/components/InlineBanner';
 import { showToast } from '@/components/toast';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -44,6 +45,7 @@ export const PaywallScreen: FC = () => {
                     title={t('billing.active.title')}
                     detail={t('billing.active.detail')}
                 />
+                <ActionButton label={t('common.done')} onPress={navigation.goBack} />
             </PaywallLayout>
         );
     }
