@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { openNewAccount, openSecondDevice, pressButton } from '../support/app';
+import { createAccount } from '../support/accounts';
+import { openApp, openNewAccount, openSecondDevice, pressButton } from '../support/app';
 import { ARTICLE_SENTENCE, ARTICLE_TITLE, test } from '../support/articleSite';
+import { createDevice } from '../support/device';
 import {
     addFile,
     getItemRow,
@@ -101,6 +103,7 @@ test('an archive and a note made offline reach a second device', async ({
 
 test('a row deleted with a swipe comes back with Undo', async ({ page }) => {
     await openNewAccount(page, 'library');
+    await expect(getItemRow(page, SAMPLE_ARTICLE)).toContainText('Offline');
     await swipeItemRow(page, SAMPLE_ARTICLE, 'left');
     await pressButton(page, 'Delete');
     await expect(getItemRow(page, SAMPLE_ARTICLE)).toBeHidden();
@@ -108,6 +111,31 @@ test('a row deleted with a swipe comes back with Undo', async ({ page }) => {
     await pressButton(page, 'Undo');
 
     await expect(getItemRow(page, SAMPLE_ARTICLE)).toBeVisible();
+});
+
+test('scrolling loads further pages and keeps the filters in view', async ({ page }) => {
+    const account = await createAccount();
+    const device = await createDevice(account);
+    await device.store.writeRecords(async (writer) => {
+        for (let number = 1; number <= 120; number++) {
+            const createdAt = new Date(Date.now() - number * 60_000).toISOString();
+            await writer.createRecord('item', {
+                type: 'book',
+                title: `Volume ${number}`,
+                createdAt,
+            });
+        }
+    });
+    await device.syncStore();
+    await openApp(page, account);
+    await page.getByText('Volume 2', { exact: true }).hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 4000);
+        await expect(page.getByText('Volume 120')).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+
+    await expect(page.getByRole('tab', { name: 'Inbox 120' })).toBeInViewport();
 });
 
 test('a removed download can be downloaded again by hand', async ({ page }) => {

@@ -31,6 +31,7 @@ test('library', async ({ page }) => {
     await swipeItemRow(page, 'On walking', 'left');
     await captureScreen(page, 'library-swipe-trailing');
     await pressButton(page, 'Favorite');
+    await expect(page.getByText('Added to Favorites')).toBeVisible();
 
     await openItemMenu(page, 'The Case for Reading Slowly');
     await captureScreen(page, 'library-item-menu');

@@ -6,6 +6,7 @@ import {
     countLibraryItems,
     findItemInProgress,
     ITEM_ORDERS,
+    LIBRARY_TABS,
     type LibraryFilter,
     listLibraryItems,
 } from './libraryRepository';
@@ -41,15 +42,18 @@ it.each<[LibraryFilter['order'], string[]]>([
     expect(await listTitles({ order })).toEqual(expected);
 });
 
-it.each(ITEM_ORDERS)('reads the %s order from an index', async (order) => {
-    const selectRows = jest.spyOn(store.database, 'selectRows');
-    await listTitles({ order, type: 'video' });
-    const [sql, values] = selectRows.mock.calls[0]!;
+it.each(LIBRARY_TABS.flatMap((tab) => ITEM_ORDERS.map((order) => ({ tab, order }))))(
+    'reads $tab by $order from an index',
+    async (filter) => {
+        const selectRows = jest.spyOn(store.database, 'selectRows');
+        await listTitles({ ...filter, type: 'video' });
+        const [sql, values] = selectRows.mock.calls[0]!;
 
-    const plan = await store.database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, values);
+        const plan = await store.database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, values);
 
-    expect(JSON.stringify(plan)).not.toContain('TEMP B-TREE');
-});
+        expect(JSON.stringify(plan)).not.toContain('TEMP B-TREE');
+    },
+);
 
 it('lists favorites from every location', async () => {
     await createItem(store, { title: 'Archived', location: 'archive', isFavorite: true });

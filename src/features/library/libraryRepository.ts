@@ -64,13 +64,14 @@ export async function findItemInProgress(executor: SqlExecutor): Promise<ItemSum
 }
 
 function buildFilterClauses({ tab, type }: LibraryFilter): { clauses: string; values: SqlValue[] } {
-    const columns = {
-        ...(tab === 'favorites' ? { isFavorite: 1 } : { location: tab }),
-        ...(type && { type }),
-    };
-    const conditions = Object.keys(columns).map((column) => `${column} = ?`);
-    return {
-        clauses: `FROM items WHERE deletedAt IS NULL AND ${conditions.join(' AND ')}`,
-        values: Object.values(columns),
-    };
+    const conditions = [
+        'deletedAt IS NULL',
+        tab === 'favorites' ? 'isFavorite = 1' : 'location = ?',
+    ];
+    const values: SqlValue[] = tab === 'favorites' ? [] : [tab];
+    if (type) {
+        conditions.push('type = ?');
+        values.push(type);
+    }
+    return { clauses: `FROM items WHERE ${conditions.join(' AND ')}`, values };
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecordView } from '@/components/MissingRecordView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { StatusView } from '@/components/StatusView';
 import { TopAppBar } from '@/components/TopAppBar';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useRouteParams } from '@/navigation/useRouteParams';
@@ -26,14 +25,12 @@ export const HighlightDetailScreen: FC = () => {
     });
 
     const missingView = (
-        <StatusView
-            icon={Trash2}
-            tone="neutral"
-            title={t('highlights.missingTitle')}
-            message={t('highlights.missingMessage')}
-            actions={[
-                { label: t('highlights.openTrash'), onPress: () => navigation.navigate('Trash') },
-            ]}
+        <MissingRecordView
+            kind="highlight"
+            action={{
+                label: t('highlights.openTrash'),
+                onPress: () => navigation.navigate('Trash'),
+            }}
         />
     );
 

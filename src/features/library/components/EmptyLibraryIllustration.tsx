@@ -36,20 +36,12 @@ export const EmptyLibraryIllustration: FC = () => {
                 <G transform="translate(196 22) rotate(12)">
                     <G clipPath="url(#book)">
                         <Rect width={104} height={148} fill={RIGHT_PALETTE?.fillColor} />
-                        <Rect
-                            x={44}
-                            y={102}
-                            width={20}
-                            height={60}
-                            rx={10}
+                        <Path
+                            d="M44 148v-36a10 10 0 0 1 20 0v36Z"
                             fill={RIGHT_PALETTE?.textColor}
                         />
-                        <Rect
-                            x={72}
-                            y={110}
-                            width={20}
-                            height={60}
-                            rx={10}
+                        <Path
+                            d="M72 148v-28a10 10 0 0 1 20 0v28Z"
                             fill={RIGHT_PALETTE?.patternColor}
                         />
                     </G>

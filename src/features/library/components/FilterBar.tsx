@@ -16,6 +16,7 @@ import type { Item } from '@/services/api/types';
 
 import { LocationTabs } from './LocationTabs';
 import { OrderSheet } from './OrderSheet';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useIsLibraryEmpty, useLibraryItemCount } from '../hooks/useLibraryQueries';
 import { ITEM_ORDERS } from '../libraryRepository';
 import { updateFilter, useFilterStore } from '../stores/filterStore';
@@ -34,11 +35,16 @@ export const FilterBar: FC = () => {
     const { t } = useTranslation();
     const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
     const itemCount = useLibraryItemCount(filter);
+    const isNarrow = useIsNarrowLayout();
     const isLibraryEmpty = useIsLibraryEmpty();
 
     return (
         <Box backgroundColor="background">
-            <Row paddingRight="m" borderBottomWidth={1} borderColor="outlineVariant">
+            <Row
+                paddingRight={isNarrow ? 'none' : 'm'}
+                borderBottomWidth={1}
+                borderColor="outlineVariant"
+            >
                 <LocationTabs
                     selectedTab={filter.tab}
                     itemCount={itemCount}

@@ -56,31 +56,33 @@ export const LibraryRow = memo<LibraryRowProps>(function LibraryRow({
             leading={LEADING_ACTIONS.map(renderButton)}
             trailing={TRAILING_ACTIONS.map(renderButton)}
         >
-            <ItemRow
-                item={item}
-                onPress={() => openItem(item)}
-                onLongPress={handleLongPress}
-                accessibilityActions={[...LEADING_ACTIONS, ...TRAILING_ACTIONS].map((name) => ({
-                    name,
-                    label: actions[name].label,
-                }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    handleSwipeAction(nativeEvent.actionName as SwipeActionName)
-                }
-                trailing={
-                    item.status === 'failed' ? (
-                        <FailedFetchButton key={item.id} item={item} />
-                    ) : (
-                        <IconButton
-                            icon={EllipsisVertical}
-                            iconSize={18}
-                            color="onSurfaceMuted"
-                            label={t('library.actions.menu')}
-                            onPress={() => onOpenMenu(item)}
-                        />
-                    )
-                }
-            />
+            {(isSwiped) => (
+                <ItemRow
+                    item={item}
+                    onPress={() => !isSwiped && openItem(item)}
+                    onLongPress={handleLongPress}
+                    accessibilityActions={[...LEADING_ACTIONS, ...TRAILING_ACTIONS].map((name) => ({
+                        name,
+                        label: actions[name].label,
+                    }))}
+                    onAccessibilityAction={({ nativeEvent }) =>
+                        handleSwipeAction(nativeEvent.actionName as SwipeActionName)
+                    }
+                    trailing={
+                        item.status === 'failed' ? (
+                            <FailedFetchButton key={item.id} item={item} />
+                        ) : (
+                            <IconButton
+                                icon={EllipsisVertical}
+                                iconSize={18}
+                                color="onSurfaceMuted"
+                                label={t('library.actions.menu')}
+                                onPress={() => onOpenMenu(item)}
+                            />
+                        )
+                    }
+                />
+            )}
         </SwipeRow>
     );
 });

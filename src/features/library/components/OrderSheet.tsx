@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Box } from '@/components/Box';
 import { Icon, type LucideIcon } from '@/components/Icon';
 import { MenuSheet } from '@/components/MenuSheet';
 
@@ -20,9 +22,15 @@ export function OrderSheet<Order>({
     onSelect,
     ...sheetProps
 }: OrderSheetProps<Order>): ReactElement {
+    const { t } = useTranslation();
+    const checkMark = (
+        <Box role="img" aria-label={t('library.selected')}>
+            <Icon icon={Check} color="accent" />
+        </Box>
+    );
     const actions = options.map(({ order, ...option }) => ({
         ...option,
-        trailing: order === selectedOrder && <Icon icon={Check} color="accent" />,
+        trailing: order === selectedOrder && checkMark,
         onPress: () => onSelect(order),
     }));
     return <MenuSheet {...sheetProps} actions={actions} />;

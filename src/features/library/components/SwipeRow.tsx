@@ -1,11 +1,4 @@
-import {
-    type FC,
-    type PropsWithChildren,
-    type ReactNode,
-    useEffect,
-    useLayoutEffect,
-    useState,
-} from 'react';
+import { type FC, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -29,12 +22,14 @@ const ACTIVATION_DISTANCE = 12;
 const PROJECTION_SECONDS = 0.1;
 const SPRING = { damping: 20, stiffness: 220, mass: 0.6, overshootClamping: true };
 
-interface SwipeRowProps extends PropsWithChildren {
+interface SwipeRowProps {
     /** Identifies the content. When a recycled cell gets another, it closes without animation. */
     rowKey: string;
     /** Two SwipeButtons each. */
     leading: ReactNode;
     trailing: ReactNode;
+    /** While `isSwiped`, the content must ignore presses: a browser ends a drag with a click. */
+    children: (isSwiped: boolean) => ReactNode;
 }
 
 /**
@@ -90,7 +85,9 @@ export const SwipeRow: FC<SwipeRowProps> = ({ rowKey, leading, trailing, childre
                     </Row>
                 )}
                 <Animated.View style={style}>
-                    <Box backgroundColor={hasButtons ? 'surface' : 'background'}>{children}</Box>
+                    <Box backgroundColor={hasButtons ? 'surface' : 'background'}>
+                        {children(hasButtons)}
+                    </Box>
                     {hasButtons && (
                         <Pressable
                             aria-hidden

@@ -175,6 +175,16 @@ describe('Add', () => {
         expect(screen.getByText(/^Enter a web address/)).toBeOnTheScreen();
     });
 
+    it('keeps typed text when the sheet is dismissed', async () => {
+        const { user } = await submitLink('example');
+        await user.press(await findButton('Close'));
+        await advanceTime(500);
+
+        await user.press(await findButton('Add'));
+
+        expect(await screen.findByDisplayValue('example')).toBeOnTheScreen();
+    });
+
     it('opens the existing item for a link that is already saved', async () => {
         const { id } = await createArticle(store, { sourceUrl: 'https://example.org/a' });
 

@@ -1,27 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MAX_UPLOAD_BYTES } from '@/services/api/uploadFile';
+import { captureUploads } from '@tests/fakes/xmlHttpRequest';
 import { advanceTime, renderScreen } from '@tests/renderScreen';
 
 import { UploadBanner } from './UploadBanner';
 
-let requests: FakeRequest[];
-
-/** Stands in for XMLHttpRequest, which has no transport under Jest. */
-class FakeRequest {
-    status = 0;
-    responseText = '';
-    upload = { onprogress: (_event: { loaded: number; total: number }) => {} };
-    onload = () => {};
-    open = jest.fn();
-    setRequestHeader = jest.fn();
-    abort = jest.fn();
-    send = () => requests.push(this);
-}
+let requests: ReturnType<typeof captureUploads>;
 
 beforeEach(() => {
-    requests = [];
-    Object.assign(globalThis, { XMLHttpRequest: FakeRequest });
+    requests = captureUploads();
 });
 
 function renderUpload(size = 1000) {
@@ -30,8 +18,7 @@ function renderUpload(size = 1000) {
 }
 
 async function respondWithError(status: number, code: string) {
-    const responseText = JSON.stringify({ code, message: code });
-    Object.assign(requests.at(-1)!, { status, responseText }).onload();
+    requests.at(-1)!.sendResponse(status, { code, message: code });
     await advanceTime(100);
 }
 
