@@ -36,8 +36,11 @@ def save_capture(user: User, capture: CaptureRequest) -> tuple[Item, bool]:
 
 
 def is_content_replaceable(item: Item) -> bool:
-    """A file is never replaced, and neither is content to which highlights are anchored."""
-    if item.content_updated_at is None:
+    """A file is never replaced, and neither is content to which highlights are anchored.
+
+    A video or podcast that lacks its transcript has only a description, and can still gain one.
+    """
+    if item.content_updated_at is None or item.fetch_error is not None:
         return True
     has_highlights = exists().where(Highlight.item_id == item.id, Highlight.deleted_at.is_(None))
     return item.file_key is None and not db.session.scalar(select(has_highlights))

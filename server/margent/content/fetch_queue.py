@@ -46,6 +46,11 @@ def retry_fetch(item: Item) -> None:
         request_fetch(item)
 
 
+def is_awaiting_fetches(user_id: UUID) -> bool:
+    statement = select(exists().where(Item.user_id == user_id, IS_AWAITING_FETCH))
+    return db.session.execute(statement).scalar_one()
+
+
 def list_users_awaiting_fetches() -> Sequence[UUID]:
     return db.session.scalars(select(Item.user_id).where(IS_AWAITING_FETCH).distinct()).all()
 

@@ -34,7 +34,10 @@ def run_fetch_job(job_id: UUID) -> int | None:
         return None
     user_id = job.user_id
     url = db.session.get_one(Item, job.item_id).source_url or ""
-    db.session.commit()  # Release the database connection during the fetch.
+    job.attempt_count += 1
+    db.session.commit()  # This also releases the database connection during the fetch.
+    if job.attempt_count > MAX_FAILURE_COUNT:
+        return _record_failure(job_id, user_id, "unknown")
     try:
         result = read_capture(CaptureRequest(**job.capture)) if job.capture else read_link(url)
         _record_success(job_id, user_id, result)
@@ -56,6 +59,9 @@ def _record_success(job_id: UUID, user_id: UUID, result: ReadableContent | Valid
         update_record(item, {"status": "ready"})
     elif isinstance(result, ValidatedFile):
         attach_file(item, result)
+    elif result.transcript_error and item.content_updated_at is not None:
+        # A second attempt that also got no transcript may lack the description as well.
+        update_record(item, {"status": "ready"})
     else:
         store_content(item, result)
     db.session.delete(job)

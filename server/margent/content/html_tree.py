@@ -3,7 +3,7 @@
 import re
 from html import escape
 
-from bs4 import UnicodeDammit
+from bs4.dammit import EncodingDetector, UnicodeDammit
 from lxml.etree import iterwalk, strip_elements
 from lxml.html import HtmlElement, HTMLParser, document_fromstring, tostring
 
@@ -19,6 +19,15 @@ BLOCK_TAGS = frozenset(
         *("caption", "section", "summary", "table", "tr"),
     }
 )
+# Browsers read each of these labels as a superset, and pages rely on that.
+BROWSER_ENCODINGS = {
+    "iso-8859-1": "cp1252",
+    "gb2312": "gb18030",
+    "shift_jis": "cp932",
+    "euc-kr": "cp949",
+}
+# Browsers keep what follows these tags in the body; lxml does not.
+DOCUMENT_END_TAG = re.compile(r"</(?:body|html)\s*>", re.IGNORECASE)
 # The parser decodes these references to characters that lxml then refuses to move.
 INVALID_CHARACTER_REFERENCE = re.compile(
     r"&#(?:0*(?:[1-8]|1[124-9]|2\d|3[01]|6553[45])(?!\d)"
@@ -29,16 +38,17 @@ INVALID_CHARACTER_REFERENCE = re.compile(
 
 def decode_html(body: bytes, charset: str | None = None) -> str:
     """Decode by the byte-order mark, `charset` or the declaration in `body`, in that order."""
-    decoder = UnicodeDammit(body, user_encodings=[charset] if charset else [], is_html=True)
-    return decoder.unicode_markup or ""
+    label = charset or EncodingDetector.find_declared_encoding(body, is_html=True) or "utf-8"
+    encoding = BROWSER_ENCODINGS.get(label, label)
+    return UnicodeDammit(body, user_encodings=[encoding], is_html=True).unicode_markup or ""
 
 
 def parse_document(html: str) -> HtmlElement:
     """Return the root element of `html`."""
     markup = INVALID_CHARACTER_REFERENCE.sub(" ", remove_invalid_characters(html))
     parser = HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True)
-    # lxml rejects a document without elements, and ignores whatever follows </html>.
-    markup = "<html>" * ("<html" not in markup.lower()) + markup
+    # The appended element keeps lxml from rejecting a document that has none.
+    markup = DOCUMENT_END_TAG.sub("", markup) + "<body>"
     return document_fromstring(markup.encode(), parser, ensure_head_body=True)
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from http import HTTPStatus
+from typing import Any
 
 import requests
 from werkzeug.http import parse_options_header
@@ -35,7 +36,7 @@ class HttpResponse:
 def fetch_url(
     url: str,
     *,
-    json_body: dict[str, object] | None = None,
+    json_body: dict[str, Any] | None = None,
     timeout_seconds: float = TIMEOUT_SECONDS,
 ) -> HttpResponse:
     """GET `url`, or POST `json_body` to it. Raises FetchError unless the response is a success."""

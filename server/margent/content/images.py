@@ -25,7 +25,7 @@ from margent.content.urls import is_http_url
 from margent.core.clock import get_current_time
 from margent.core.database import db
 from margent.core.errors import NotFoundError
-from margent.core.file_storage import build_item_file_key, get_file_path
+from margent.core.file_storage import build_item_file_key, delete_item_files, get_file_path
 from margent.core.settings import get_settings
 from margent.library.models import Item
 
@@ -99,9 +99,12 @@ def download_image(name: str) -> ImageAsset | None:
     with suppress(FetchError):
         response = fetch_url(asset.source_url)
         values["media_type"] = _write_image(asset, response.body, response.media_type)
-    db.session.execute(update(ImageAsset).where(ImageAsset.name == name).values(values))
+    statement = update(ImageAsset).where(ImageAsset.name == name).values(values)
+    updated_asset = db.session.scalar(statement.returning(ImageAsset))
     db.session.commit()
-    return asset
+    if updated_asset is None:  # The item was purged during the download.
+        delete_item_files(asset.user_id, asset.item_id)
+    return updated_asset
 
 
 def lease_due_images() -> list[str]:

@@ -54,6 +54,8 @@ class FetchJob(Base):
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id", ondelete="CASCADE"), unique=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     is_deferred: Mapped[bool] = mapped_column(default=False)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    """Counted before each attempt, so that a page that kills its worker is not tried forever."""
     lease_expires_at: Mapped[datetime | None]
     """Set when the job is enqueued. A job that outlives its lease is enqueued again."""
     capture: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

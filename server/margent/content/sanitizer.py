@@ -1,5 +1,6 @@
 """Reduces untrusted HTML to an allowlist of elements, attributes and URLs."""
 
+import re
 from collections.abc import Callable
 from itertools import pairwise
 from urllib.parse import unquote
@@ -45,6 +46,7 @@ ALLOWED_ATTRIBUTES = {
     "th": {"colspan", "rowspan", "scope"},
     "video": {"src"},
 }
+VISIBLE_CHARACTER = re.compile(r"[^\s\u200b\ufeff]")
 # Every other element outside the allowlist is replaced by its children.
 TAGS_REMOVED_WITH_CONTENT = ("annotation", "noscript", "object", "select", "svg", "textarea")
 
@@ -144,8 +146,11 @@ def _remove_empty_blocks(body: HtmlElement) -> None:
     removable_tags = ("p", "div", "section", "figure", "blockquote", "li", "ul", "ol", "a", "span")
     # Reverse document order visits children before their parent.
     for element in reversed(list(body.iter(*removable_tags, *HEADING_TAGS))):
-        has_content = any(child.tag != "br" for child in element) or element.text_content().strip()
+        has_content = any(child.tag != "br" for child in element) or VISIBLE_CHARACTER.search(
+            element.text_content()
+        )
         if not has_content and element.get("id") is None:
-            if element.tag not in ("a", "span"):
-                strip_elements(element, "br")
-            element.drop_tag()
+            # The element may be all that separates two words.
+            separator = " " if len(element) or element.text else ""
+            element.tail = separator + (element.tail or "")
+            element.drop_tree()

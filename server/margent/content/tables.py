@@ -28,3 +28,6 @@ def flatten_layout_tables(root: HtmlElement) -> None:
     for table in [table for table in root.iter("table") if not is_data_table(table)]:
         for element in (table, *table.xpath(TABLE_PARTS)):
             element.tag = "div"
+    # Extraction can return a cell without its table.
+    for element in root.xpath("(.//tbody | .//tr | .//td)[not(ancestor::table)]"):
+        element.tag = "div"

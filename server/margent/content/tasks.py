@@ -1,6 +1,11 @@
 from uuid import UUID
 
-from margent.content.fetch_queue import create_missing_jobs, lease_jobs, list_users_awaiting_fetches
+from margent.content.fetch_queue import (
+    create_missing_jobs,
+    is_awaiting_fetches,
+    lease_jobs,
+    list_users_awaiting_fetches,
+)
 from margent.content.fetching import run_fetch_job
 from margent.content.images import download_image, lease_due_images
 from margent.core.database import db
@@ -24,6 +29,8 @@ def enqueue_content_tasks(user_id: UUID, changed_fields: set[str]) -> None:
 
 @celery_app.task
 def dispatch_fetches(user_id: UUID) -> None:
+    if not is_awaiting_fetches(user_id):
+        return
     create_missing_jobs(user_id)
     job_ids_by_queue = {
         DEFAULT_QUEUE: lease_jobs(user_id, is_deferred=False),

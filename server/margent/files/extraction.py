@@ -24,6 +24,7 @@ from margent.sync.records import lock_user, update_record
 
 READERS = {"epub": read_epub, "pdf": read_pdf, "markdown": read_markdown}
 LEASE_DURATION = timedelta(minutes=15)
+MAX_ATTEMPT_COUNT = 3
 
 logger = logging.getLogger(__name__)
 
@@ -47,7 +48,11 @@ def extract_document_content(item_id: UUID) -> None:
         return
     item = db.session.get_one(Item, item_id)
     default_title = get_file_stem(document.file_name)
+    document.attempt_count += 1
+    db.session.commit()
     try:
+        if document.attempt_count > MAX_ATTEMPT_COUNT:
+            raise CorruptFileError(f"Extraction did not finish in {MAX_ATTEMPT_COUNT} attempts")
         with get_file_path(str(item.file_key)).open("rb") as stream:
             content = READERS[str(item.file_format)](stream)
         store_content(item, replace(content, title=content.title or default_title))

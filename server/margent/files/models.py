@@ -23,5 +23,7 @@ class Document(Base):
     file_name: Mapped[str]
     """The name as uploaded, with its non-ASCII characters."""
     file_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    """Counted before each extraction, so a file that kills its worker is not tried forever."""
     extraction_due_at: Mapped[datetime | None]
     """When a worker should next read the text and the cover; None once one has tried."""

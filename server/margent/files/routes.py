@@ -1,19 +1,19 @@
-from flask import Response, request, send_file
+from flask import Response, send_file
 
 from margent.accounts.entitlements import require_entitlement
 from margent.auth.access import create_api_blueprint, get_current_user
 from margent.content.service import get_item
 from margent.core.database import db
 from margent.core.errors import NotFoundError
-from margent.core.file_storage import MAX_UPLOAD_BYTES, get_file_path
+from margent.core.file_storage import get_file_path
 from margent.core.responses import create_response
+from margent.core.uploads import raise_upload_size_limit
 from margent.files.schemas import FileUploadForm
 from margent.files.service import get_file_name, get_or_create_file_item
 from margent.files.validation import validate_file
 from margent.library.api_schemas import RecordPath
 from margent.library.schemas import ItemResponse
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MEDIA_TYPES = {
     "epub": "application/epub+zip",
     "pdf": "application/pdf",
@@ -28,12 +28,8 @@ FILE_RESPONSE = {
 }
 
 blueprint = create_api_blueprint("files", tag="Content")
+blueprint.before_request(raise_upload_size_limit)
 BLUEPRINTS = [blueprint]
-
-
-@blueprint.before_request
-def raise_request_size_limit() -> None:
-    request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
 
 
 @blueprint.post("/files", responses={200: ItemResponse, 201: ItemResponse})

@@ -2,6 +2,7 @@
 
 import re
 
+from lxml.etree import strip_tags
 from lxml.html import HtmlElement
 
 from margent.content.articles.media import is_tracking_pixel
@@ -17,13 +18,19 @@ HIDDEN_STYLE = re.compile(
     r"display\s*:\s*none|visibility\s*:\s*hidden|(max-height|opacity)\s*:\s*0(px)?\s*(;|!|$)",
     re.IGNORECASE,
 )
-# Open trackers that declare no size.
+# A tracker that declares no size shows in its URL, or is an anonymous image after all the text.
 TRACKER_URL = re.compile(
-    r"/(track|wf|e|t)/(open|o)\b|/(open|pixel|beacon|spacer)(\.\w{3,4})?(\?|$)"
+    r"//(open|pixel|track|tracking)\.|/(track|wf)/open\b|/(open|pixel|beacon)(\.\w{3,4})?(\?|$)"
+)
+TRAILING_TRACKER = (
+    "self::*[normalize-space()]/img[starts-with(@src, 'http')][last()]"
+    "[not(@width or @height or normalize-space(@alt) or following::text()[normalize-space()])]"
 )
 # Senders pad the preview text with runs of these invisible characters.
 PREVIEW_PADDING = re.compile("(?:[\u034f\u00ad\u200b\u200c\ufeff][\\s\u2007]*){3,}")
 MAX_ICON_WIDTH = 64
+WRAPPER_TAGS = ("div", "center")
+REDUNDANT_TAG = "redundant-wrapper"
 
 
 def clean_email_html(html: str) -> str:
@@ -32,6 +39,8 @@ def clean_email_html(html: str) -> str:
     for element in body.xpath(".//*[@style or @hidden]"):
         if "hidden" in element.attrib or HIDDEN_STYLE.search(element.get("style")):
             element.drop_tree()
+    for tracker in body.xpath(TRAILING_TRACKER):
+        tracker.drop_tree()
     for image in body.findall(".//img"):
         _remove_decorative_image(image)
     flatten_layout_tables(body)
@@ -51,12 +60,12 @@ def _remove_decorative_image(image: HtmlElement) -> None:
 
 def _convert_wrappers(body: HtmlElement) -> None:
     """Make a paragraph of each innermost wrapper, and unwrap those that hold only blocks."""
-    for wrapper in reversed(list(body.iter("div", "center"))):
-        if not has_descendant(wrapper, *BLOCK_TAGS):
+    for wrapper in list(body.iter(*WRAPPER_TAGS)):
+        has_only_blocks = all(child.tag in BLOCK_TAGS for child in wrapper)
+        if not has_descendant(wrapper, *BLOCK_TAGS, *WRAPPER_TAGS):
             wrapper.tag = "p"
-        elif all(child.tag in BLOCK_TAGS for child in wrapper) and not wrapper.xpath(
-            "text()[normalize-space()]"
-        ):
-            wrapper.drop_tag()
+        elif has_only_blocks and not wrapper.xpath("text()[normalize-space()]"):
+            wrapper.tag = REDUNDANT_TAG
         else:
             wrapper.tag = "div"
+    strip_tags(body, REDUNDANT_TAG)

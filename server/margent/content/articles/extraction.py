@@ -6,10 +6,13 @@ import readability
 import trafilatura
 from lxml.etree import strip_elements
 from lxml.html import HtmlElement, tostring
+from readability.readability import Unparseable
 
-from margent.content.articles.boilerplate import remove_article_boilerplate, remove_page_boilerplate
+from margent.content.articles.boilerplate import remove_boilerplate
+from margent.content.articles.captions import normalize_captions
 from margent.content.articles.footnotes import append_missing_footnotes
 from margent.content.articles.media import promote_lazy_media
+from margent.content.articles.normalization import normalize_page
 from margent.content.articles.placeholders import insert_placeholders, restore_placeholders
 from margent.content.errors import FetchError
 from margent.content.html_tree import (
@@ -23,6 +26,7 @@ from margent.content.readable import ReadableContent
 from margent.content.tables import flatten_layout_tables
 from margent.content.urls import resolve_url
 
+NON_CONTENT_TAGS = ("link", "meta", "script", "select", "style", "svg", "template")
 # A shorter result may be a teaser or one section, so trafilatura gives a second opinion.
 MIN_TRUSTED_LENGTH = 1500
 
@@ -39,15 +43,17 @@ def extract_article(page: HtmlElement, url: str) -> ReadableContent:
     metadata = trafilatura.extract_metadata(deepcopy(page), url, extensive=False)
     title = metadata.title or ""
 
-    strip_elements(page, "script", "style", "svg", "template", with_tail=False)
+    strip_elements(page, *NON_CONTENT_TAGS, with_tail=False)
     promote_lazy_media(page)
+    normalize_page(page)
     article = _run_readability(deepcopy(page))
     if len(get_text(article)) < MIN_TRUSTED_LENGTH:
         alternative = _run_trafilatura(deepcopy(page))
         if len(get_text(alternative)) > 2 * len(get_text(article)):
             article = alternative
     flatten_layout_tables(article)
-    remove_article_boilerplate(article, title)
+    remove_boilerplate(article, title, url)
+    normalize_captions(article)
     append_missing_footnotes(article, page)
 
     if not get_text(article) and not has_descendant(article, *MEDIA_TAGS):
@@ -63,11 +69,12 @@ def extract_article(page: HtmlElement, url: str) -> ReadableContent:
 
 
 def _run_readability(page: HtmlElement) -> HtmlElement:
-    remove_page_boilerplate(page)
     originals = insert_placeholders(page)
-    article = parse_body(
-        _ReadabilityDocument(page).summary(html_partial=True, keep_all_images=True)
-    )
+    try:
+        html = _ReadabilityDocument(page).summary(html_partial=True, keep_all_images=True)
+    except Unparseable:
+        html = ""
+    article = parse_body(html)
     restore_placeholders(article, originals)
     return article
 

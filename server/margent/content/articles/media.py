@@ -1,6 +1,7 @@
 """Recovers the images and videos that a page loads with scripts."""
 
 import re
+from itertools import chain
 
 from lxml.html import HtmlElement
 
@@ -17,14 +18,18 @@ SOURCE_SET_CANDIDATE = re.compile(r"([^\s,](?:\S*[^\s,])?)(?:\s+(\d+(?:\.\d+)?)(
 # The width of a phone at three pixels per point.
 TARGET_IMAGE_WIDTH = 1200
 WIDTH_PER_PIXEL_DENSITY = 600
+IS_SINGLE_IMAGE = "count(descendant-or-self::img) = 1 and not(normalize-space())"
+ADJACENT_PLACEHOLDERS = (
+    "(preceding-sibling::*[1] | following-sibling::*[1])"
+    f"[{IS_SINGLE_IMAGE} and not(descendant-or-self::noscript)]"
+)
 PIXEL_SIZE = re.compile(r"[012](px)?")
 PIXEL_STYLE = re.compile(r"(?<![\w-])(width|height)\s*:\s*(0|[012]px)(?![\w.])", re.IGNORECASE)
 
 
 def promote_lazy_media(root: HtmlElement) -> None:
     """Give each image and iframe its real `src`, and remove tracking pixels."""
-    for noscript in list(root.iter("noscript")):
-        _promote_fallback_image(noscript)
+    _promote_fallback_images(root)
     for element in list(root.iter("img", "amp-img", "iframe")):
         source = _find_source(element)
         if source is None or (source == element.get("src") and is_tracking_pixel(element)):
@@ -39,21 +44,17 @@ def is_tracking_pixel(image: HtmlElement) -> bool:
     return has_pixel_size or PIXEL_STYLE.search(image.get("style", "")) is not None
 
 
-def _promote_fallback_image(noscript: HtmlElement) -> None:
-    """Replace a placeholder image with the one for clients that run no scripts."""
-    images = noscript.findall(".//img")
-    if len(images) != 1 or noscript.text_content().strip() or is_tracking_pixel(images[0]):
-        return
-    for neighbor in (noscript.getprevious(), noscript.getnext()):
-        is_placeholder = (
-            neighbor is not None
-            and len(list(neighbor.iter("img"))) == 1
-            and not neighbor.text_content().strip()
-        )
-        if neighbor is not None and is_placeholder:
-            neighbor.drop_tree()
-            break
-    noscript.drop_tag()
+def _promote_fallback_images(root: HtmlElement) -> None:
+    """Replace each placeholder image with the one for clients that run no scripts."""
+    placeholders_by_fallback = {
+        noscript: noscript.xpath(ADJACENT_PLACEHOLDERS)[:1]
+        for noscript in root.xpath(f".//noscript[{IS_SINGLE_IMAGE}]")
+        if not is_tracking_pixel(noscript.find(".//img"))
+    }
+    for placeholder in set(chain(*placeholders_by_fallback.values())):
+        placeholder.drop_tree()
+    for noscript in placeholders_by_fallback:
+        noscript.drop_tag()
 
 
 def _find_source(element: HtmlElement) -> str | None:
@@ -65,7 +66,7 @@ def _find_source(element: HtmlElement) -> str | None:
         source,
         *(
             _select_from_source_set(alternative.get(name, ""))
-            for alternative in element.xpath("parent::picture/source")
+            for alternative in element.xpath("ancestor::picture//source")
             for name in SOURCE_SET_ATTRIBUTES
         ),
     ]

@@ -62,7 +62,7 @@ def _normalize_cue(cue: Cue) -> Cue:
 
 
 def _parse_webvtt(text: str) -> Iterator[Cue]:
-    for caption in webvtt.from_string(text):
+    for caption in webvtt.from_string(text).captions:
         cue = Cue(caption.start_in_milliseconds / 1000, caption.text, caption.voice)
         yield cue if cue.speaker else _split_speaker_prefix(cue)
 

@@ -6,6 +6,7 @@ YouTube refuses most server addresses, so a video is saved with whatever could b
 import json
 import re
 from dataclasses import replace
+from typing import Any
 from urllib.parse import urlencode
 
 from pydantic import ValidationError
@@ -89,7 +90,7 @@ def _fetch_watch_page(video_id: str) -> str:
 
 
 def _fetch_player(video_id: str) -> object:
-    body: dict[str, object] = {"videoId": video_id, "context": {"client": PLAYER_CLIENT}}
+    body = {"videoId": video_id, "context": {"client": PLAYER_CLIENT}}
     return _parse_json_prefix(_fetch_text("/youtubei/v1/player", body))
 
 
@@ -103,7 +104,7 @@ def _fetch_oembed_details(video_id: str) -> VideoDetails:
             return VideoDetails()
 
 
-def _fetch_text(path: str, json_body: dict[str, object] | None = None) -> str:
+def _fetch_text(path: str, json_body: dict[str, Any] | None = None) -> str:
     """Return "" if the request fails, since each source of details can replace the others."""
     try:
         response = fetch_url(get_settings().content.youtube_url + path, json_body=json_body)
