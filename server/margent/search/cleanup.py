@@ -47,6 +47,7 @@ BROKEN_WORD = re.compile(r"\b([^\W\d_]+)- (?!(?:and|or|to)\b)([a-z]+)\b")
 SPACE_BEFORE_PUNCTUATION = re.compile(r"(?<=\w) (?=[.,;:!?](?: [^.]|$))")
 # An apostrophe or a hyphen ends a word; a word with a later capital is an acronym or a code.
 CORRECTABLE_WORD = re.compile(r"\b[A-Za-z015][a-z015]+\b")
+WORD_AND_SPACE = re.compile(r"\S+\s*|\s+")
 
 
 def clean_text(text: str) -> str:
@@ -61,9 +62,9 @@ def clean_text(text: str) -> str:
 
 def compare_texts(original_text: str, cleaned_text: str) -> list[CleanupSegment]:
     """Align the two texts word by word."""
-    original_tokens = re.findall(r"\s+|\S+", original_text)
-    cleaned_tokens = re.findall(r"\s+|\S+", cleaned_text)
-    matcher = SequenceMatcher(str.isspace, original_tokens, cleaned_tokens)
+    original_tokens = WORD_AND_SPACE.findall(original_text)
+    cleaned_tokens = WORD_AND_SPACE.findall(cleaned_text)
+    matcher = SequenceMatcher(None, original_tokens, cleaned_tokens)
     return [
         CleanupSegment(
             original_text="".join(original_tokens[original_start:original_end]),

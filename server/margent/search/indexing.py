@@ -139,7 +139,7 @@ def _insert_passages(user_id: UUID, sources: list[SourceText]) -> None:
             **vars(source),
             "user_id": user_id,
             "text": text,
-            "search_text": normalize_text(text),
+            "search_text": f" {normalize_text(text)} ",
             "model_id": embedder.model_id,
             "embedding": encode_embedding(vector),
         }

@@ -1,6 +1,8 @@
 """Keyword search. A record matches when it contains every term of the query."""
 
-from sqlalchemy import ColumnElement, Integer, func, literal, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Integer, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from margent.core.database import db
@@ -24,23 +26,16 @@ def find_keyword_passages(
     whole_words = [f" {term} " for term in terms]
     match_count = count_contained_terms([*terms, *whole_words, " ".join(terms)])
     score = match_count * (1 + (Passage.kind == "heading").cast(Integer))
+    term_conditions = _build_term_conditions(model, scope.user_id, terms)
     statement = (
         select(func.array_agg(aggregate_order_by(Passage.id, score.desc(), Passage.id))[1])
         .join_from(Passage, model, model.id == record_id)
-        .where(scope.build_condition())
+        .where(scope.build_condition(), or_(*term_conditions))
         .group_by(record_id)
+        .having(*map(func.bool_or, term_conditions))
         .order_by(func.max(score).desc(), func.sum(score).desc(), func.max(Passage.id).desc())
         .limit(MAX_RESULT_COUNT)
     )
-    tags = db.session.scalars(select(Tag).filter_by(user_id=scope.user_id, deleted_at=None)).all()
-    for term in terms:
-        tag_ids = [tag.id for tag in tags if term in normalize_text(tag.name)]
-        heading_item_ids = select(Passage.item_id).where(
-            Passage.user_id == scope.user_id, Passage.kind == "heading", _contains_term(term)
-        )
-        is_in_heading = Passage.item_id.in_(heading_item_ids.correlate(None))
-        has_term = _contains_term(term) | is_in_heading | model.tag_ids.overlap(tag_ids)
-        statement = statement.having(func.bool_or(has_term))
     passage_ids = list(db.session.scalars(statement))
     return sorted(load_passages(passage_ids), key=lambda passage: passage_ids.index(passage.id))
 
@@ -50,6 +45,21 @@ def count_contained_terms(terms: list[str]) -> ColumnElement[int]:
     return sum((_contains_term(term).cast(Integer) for term in terms), start=literal(0))
 
 
+def _build_term_conditions(
+    model: type[Highlight | Item], user_id: UUID, terms: list[str]
+) -> list[ColumnElement[bool]]:
+    """A term may be in the passage, in the title or author of its item, or in a tag's name."""
+    tags = db.session.scalars(select(Tag).filter_by(user_id=user_id, deleted_at=None)).all()
+    conditions = []
+    for term in terms:
+        tag_ids = [tag.id for tag in tags if term in normalize_text(tag.name)]
+        heading_item_ids = select(Passage.item_id).where(
+            Passage.user_id == user_id, Passage.kind == "heading", _contains_term(term)
+        )
+        is_in_heading = Passage.item_id.in_(heading_item_ids.correlate(None))
+        conditions.append(_contains_term(term) | is_in_heading | model.tag_ids.overlap(tag_ids))
+    return conditions
+
+
 def _contains_term(term: str) -> ColumnElement[bool]:
-    # With the padding, a term between spaces also matches the first and the last word.
-    return func.strpos(" " + Passage.search_text + " ", term) > 0
+    return func.strpos(Passage.search_text, term) > 0

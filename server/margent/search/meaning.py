@@ -14,23 +14,21 @@ from margent.search.vector_store import (
     load_passages,
 )
 
-CANDIDATE_COUNT = 120
+CANDIDATE_COUNT = 100
 
 
 def find_similar_passages(scope: PassageScope, query_text: str) -> list[Passage]:
     """Return the passages in `scope` that are relevant to `query_text`, best first."""
     query = MeaningQuery(get_embedder(), query_text)
-    candidate_ids = []
-    if query.known_words:
-        matrix = load_embedding_matrix(scope)
-        candidate_ids += matrix.find_nearest_ids(query.vector, CANDIDATE_COUNT)
+    matrix = load_embedding_matrix(scope)
+    candidate_ids = matrix.find_nearest_ids(query.vector, CANDIDATE_COUNT)
     if query.unknown_words:
         candidate_ids += _find_literal_match_ids(scope, query.unknown_words)
 
     passages = load_passages(candidate_ids)
     texts = [passage.text for passage in passages]
     vectors = decode_embeddings([passage.embedding for passage in passages])
-    return [passages[index] for index in query.rank_texts(texts, vectors)]
+    return [passages[index] for index in query.rank_texts(texts, vectors, len(matrix.rows))]
 
 
 def _find_literal_match_ids(scope: PassageScope, words: list[str]) -> list[int]:

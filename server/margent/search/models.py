@@ -29,7 +29,7 @@ class Passage(Base):
     embedding: Mapped[bytes]
     text: Mapped[str]
     search_text: Mapped[str]
-    """`normalize_text(text)`."""
+    """`normalize_text(text)` between spaces, so that every word has a space on each side."""
 
 
 class IndexCursor(Base):

@@ -5,17 +5,18 @@ from collections.abc import Sequence
 import numpy as np
 
 from margent.search.embedder import Embedder, FloatArray
+from margent.search.relatedness import is_query_related
 from margent.search.text import split_words
 
 MAX_QUERY_WORD_COUNT = 40
 # The share of a score that comes from word-to-word matches; the rest is whole-text similarity.
 WORD_MATCH_SHARE = 0.25
 MAX_UNKNOWN_WORD_WEIGHT = 10
+MIN_SCORE = 0.15
 MIN_SHARE_OF_BEST_SCORE = 0.45
-# Rare words resemble each other by chance more than common words do, so the score that the best
-# text must reach rises with the weight of the query's words.
-BASE_RELEVANCE_THRESHOLD = 0.1
-RELEVANCE_THRESHOLD_PER_WEIGHT = 0.016
+# The best texts are assumed to be relevant, and raise the scores of the texts that resemble them.
+FEEDBACK_TEXT_COUNT = 5
+FEEDBACK_WEIGHT = 0.3
 
 
 class MeaningQuery:
@@ -30,13 +31,18 @@ class MeaningQuery:
         self._embedder = embedder
         self._known_weights = embedder.get_word_weights(self.known_words)
 
-    def rank_texts(self, texts: Sequence[str], vectors: FloatArray) -> list[int]:
-        """Return the indexes of the relevant `texts`, best first; none for an unrelated query."""
-        scores = self.score_texts(texts, vectors)
-        best_score = scores.max(initial=0)
-        if best_score < self._get_relevance_threshold():
+    def rank_texts(
+        self, texts: Sequence[str], vectors: FloatArray, passage_count: int
+    ) -> list[int]:
+        """Return the indexes of the relevant `texts`, best first; none for an unrelated query.
+
+        `texts` are the best candidates among `passage_count` passages.
+        """
+        scores = self.score_texts(texts, vectors).clip(min=0)
+        if not is_query_related(scores, self._known_weights, passage_count):
             return []
-        cutoff = MIN_SHARE_OF_BEST_SCORE * best_score
+        scores += FEEDBACK_WEIGHT * _compute_feedback(scores, vectors)
+        cutoff = max(MIN_SCORE, MIN_SHARE_OF_BEST_SCORE * scores.max())
         return [int(index) for index in np.argsort(-scores, stable=True) if scores[index] >= cutoff]
 
     def score_texts(self, texts: Sequence[str], vectors: FloatArray) -> FloatArray:
@@ -58,15 +64,18 @@ class MeaningQuery:
         vocabulary = list({word for words in word_lists for word in words})
         row_indexes = {word: index for index, word in enumerate(vocabulary)}
         query_vectors = self._embedder.embed_words(self.known_words)
-        similarities = np.inner(self._embedder.embed_words(vocabulary), query_vectors)
+        # Unlike the @ operator, einsum starts no BLAS threads, which cost more than this product.
+        similarities = np.einsum("ik,jk", self._embedder.embed_words(vocabulary), query_vectors)
         matches = np.zeros((len(word_lists), len(self.known_words)), np.float32)
         for index, words in enumerate(word_lists):
             rows = [row_indexes[word] for word in words]
             matches[index] = similarities[rows].max(axis=0, initial=0)
         return matches
 
-    def _get_relevance_threshold(self) -> float:
-        if not self.known_words:
-            return BASE_RELEVANCE_THRESHOLD
-        mean_weight = float(np.average(self._known_weights, weights=self._known_weights))
-        return BASE_RELEVANCE_THRESHOLD + RELEVANCE_THRESHOLD_PER_WEIGHT * mean_weight
+
+def _compute_feedback(scores: FloatArray, vectors: FloatArray) -> FloatArray:
+    """Return the similarity of each text to the other best texts, weighted by their `scores`."""
+    best_indexes = np.argsort(scores)[-FEEDBACK_TEXT_COUNT:]
+    similarities = vectors @ vectors[best_indexes].T
+    similarities[best_indexes, np.arange(len(best_indexes))] = 0
+    return similarities @ scores[best_indexes]

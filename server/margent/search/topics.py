@@ -8,11 +8,12 @@ from sqlalchemy import func, select
 
 from margent.accounts.models import User
 from margent.core.database import db
-from margent.search.clustering import count_texts_by_word, find_clusters, select_keywords
-from margent.search.embedder import FloatArray, get_embedder, normalize_vectors
+from margent.search.clustering import find_clusters
+from margent.search.embedder import FloatArray, normalize_vectors
 from margent.search.indexing import index_recent_changes
 from margent.search.models import Passage
 from margent.search.schemas import Topic, TopicsResponse
+from margent.search.topic_labels import select_keywords, select_label_words
 from margent.search.vector_store import PassageScope, decode_embeddings
 
 MIN_MEMBER_COUNT = 10
@@ -23,7 +24,6 @@ MAX_CONTENT_PASSAGE_COUNT = 10_000
 PASSAGE_COUNT_PER_ITEM = 10
 # The most typical members of a cluster supply its keywords.
 LABELED_MEMBER_COUNT = 100
-LABEL_WORD_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -50,22 +50,23 @@ def discover_topics(user: User) -> TopicsResponse:
 
 
 def _label_clusters(clusters: list[list[Member]]) -> list[Topic]:
-    cluster_word_counts = [
-        count_texts_by_word(member.text for member in cluster[:LABELED_MEMBER_COUNT])
-        for cluster in clusters
-    ]
-    total_counts = sum(cluster_word_counts, Counter[str]())
     topics = []
-    for cluster, word_counts in zip(clusters, cluster_word_counts, strict=True):
+    used_words: set[str] = set()
+    for cluster in clusters:
         centroid = normalize_vectors(sum(member.vector for member in cluster))
-        if keywords := select_keywords(get_embedder(), word_counts, total_counts, centroid):
-            topic = Topic(
-                label=" and ".join(keywords[:LABEL_WORD_COUNT]).capitalize(),
-                keywords=keywords,
-                highlight_ids=[member.highlight_id for member in cluster if member.highlight_id],
-                item_ids=_list_item_ids(cluster),
-            )
-            topics.append(topic)
+        texts = [member.text for member in cluster[:LABELED_MEMBER_COUNT]]
+        keywords = select_keywords(texts, centroid)
+        label_words = select_label_words(centroid, keywords, used_words)
+        if not label_words:
+            continue
+        used_words.update(label_words)
+        topic = Topic(
+            label=" and ".join(label_words).capitalize(),
+            keywords=keywords,
+            highlight_ids=[member.highlight_id for member in cluster if member.highlight_id],
+            item_ids=_list_item_ids(cluster),
+        )
+        topics.append(topic)
     return topics
 
 

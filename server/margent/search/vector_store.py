@@ -8,7 +8,7 @@ from uuid import UUID
 import numpy as np
 import psycopg
 from numpy.typing import NDArray
-from sqlalchemy import ColumnElement, Uuid, and_, any_, func, literal, select
+from sqlalchemy import BigInteger, ColumnElement, Uuid, and_, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from margent.core.database import db
@@ -30,15 +30,18 @@ class PassageScope:
 
     def build_condition(self) -> ColumnElement[bool]:
         # An item in Trash keeps its passages, so that restoring it needs no indexing.
-        item_ids = select(Item.id).where(Item.user_id == self.user_id, Item.deleted_at.is_(None))
-        if self.item_ids is not None:
-            item_ids = item_ids.where(Item.id == any_(literal(self.item_ids, ARRAY(Uuid))))
-        return and_(
+        deleted_item_ids = select(Item.id).where(
+            Item.user_id == self.user_id, Item.deleted_at.is_not(None)
+        )
+        condition = and_(
             Passage.user_id == self.user_id,
             Passage.kind.in_(self.kinds),
             Passage.model_id == get_embedder().model_id,
-            Passage.item_id.in_(item_ids),
+            Passage.item_id.not_in(deleted_item_ids.correlate(None)),
         )
+        if self.item_ids is not None:
+            condition &= Passage.item_id == any_(literal(self.item_ids, ARRAY(Uuid)))
+        return condition
 
 
 @dataclass(frozen=True)
@@ -78,7 +81,8 @@ def load_passages(passage_ids: list[int]) -> list[Passage]:
         select(Passage)
         .outerjoin(Highlight, Highlight.id == Passage.highlight_id)
         # The index can lag behind the deletion of a highlight.
-        .where(Passage.id.in_(passage_ids), Highlight.deleted_at.is_(None))
+        .where(Highlight.deleted_at.is_(None))
+        .where(Passage.id == any_(literal(passage_ids, ARRAY(BigInteger))))
         .order_by(Passage.id)
     )
     return list(db.session.scalars(statement))

@@ -62,7 +62,7 @@ def test_response_has_one_segment_for_each_change(client):
 
     assert response.json["segments"] == [
         {"originalText": "So ", "cleanedText": "So "},
-        {"originalText": "pain- ful", "cleanedText": "painful"},
-        {"originalText": " to the ", "cleanedText": " to the "},
+        {"originalText": "pain- ful ", "cleanedText": "painful "},
+        {"originalText": "to the ", "cleanedText": "to the "},
         {"originalText": "rnind", "cleanedText": "mind"},
     ]

@@ -30,7 +30,7 @@ def test_label_names_the_subject(client, user):
 
     [topic] = find_topics_of_item(client, highlight.item_id)
 
-    assert "orbit" in topic["label"].lower()
+    assert "planets" in topic["label"].lower()
 
 
 def test_article_without_highlights_joins_a_topic(client, user):

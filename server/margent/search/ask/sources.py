@@ -1,5 +1,6 @@
 """Selection of the passages from which a question is answered."""
 
+import re
 from dataclasses import dataclass, replace
 from uuid import UUID
 
@@ -28,6 +29,7 @@ FRAMING_WORDS = frozenset(
     summarise summarize summary takeaways tell that the there this to video was were what when where
     which who why would""")
 )
+FRAMING_PHRASE = re.compile(r"\b(?:know|learn|learned|read|think|write) about\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -40,7 +42,8 @@ class Retrieval:
 
 def retrieve_sources(user_id: UUID, question: str, item_id: UUID | None) -> Retrieval:
     """Search `item_id`, or else the items of an author whom `question` names, or else all items."""
-    words = [word for word in split_words(question) if word not in FRAMING_WORDS]
+    all_words = split_words(FRAMING_PHRASE.sub("", question))
+    words = [word for word in all_words if word not in FRAMING_WORDS]
     scope = PassageScope(user_id, ["highlight", "content"], [item_id] if item_id else None)
     if author_item_ids := _find_author_items(user_id, question, item_id):
         author_words = {word for author in author_item_ids.values() for word in author}
