@@ -1,10 +1,12 @@
+from math import inf
+
 from charset_normalizer import from_bytes
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
 def decode_text(data: bytes) -> str:
-    """Return the text of an uploaded file, or "" if `data` is in none of ENCODINGS."""
-    # threshold=1 keeps text that is rich in symbols or mixes scripts from being rejected as noise.
-    match = from_bytes(data, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
-    return "" if match is None else str(match)
+    """Decode an uploaded file with the first of ENCODINGS that fits, or return "" if none does."""
+    matches = from_bytes(data, cp_isolation=ENCODINGS, threshold=inf, preemptive_behaviour=False)
+    # `matches.best()` would rank cp1252 above UTF-8 for a short text with a symbol such as "€".
+    return str(min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=""))
