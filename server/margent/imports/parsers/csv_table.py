@@ -57,7 +57,8 @@ def read_preamble(text: str, column_names: Set[str]) -> list[str]:
     if header is None:
         return []
     *rows, _ = csv.reader(io.StringIO(text[: header.end_offset]), delimiter=header.delimiter)
-    return [next(filter(None, cells)).strip() for cells in rows if any(cells)]
+    first_cells = (next(filter(None, map(str.strip, cells)), "") for cells in rows)
+    return [cell for cell in first_cells if cell]
 
 
 def parse_integer(cell: str) -> int | None:

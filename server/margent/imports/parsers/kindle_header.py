@@ -16,6 +16,7 @@ from margent.imports.parsers.kindle_vocabulary import (
 from margent.imports.parsers.locations import format_book_location
 
 MAX_HEADER_LENGTH = 500
+LAYOUT_CACHE_SIZE = 4096
 DIGITS_TO_ZERO = bytes.maketrans(b"123456789", b"000000000")
 NUMBER = re.compile(r"\d+")
 WORD = re.compile(r"[^\W\d]+")
@@ -46,85 +47,90 @@ class _DateLayout(NamedTuple):
     """0 for AM, 12 for PM and None for the 24-hour clock."""
 
 
-class _HeaderLayout(NamedTuple):
+class _PositionLayout(NamedTuple):
     kind: EntryKind
     has_location: bool
     start: slice
     end: slice
     page: slice
-    date: _DateLayout | None
 
 
 def parse_header(line: str, timezone: tzinfo) -> Header | None:
     """Return None if `line` is not a header in a known language."""
     if len(line) > MAX_HEADER_LENGTH:
         return None
-    # Headers that differ only in their digits share a layout, so the regular expressions run once
-    # for each layout and not once for each clipping.
-    layout = _find_layout(line.encode().translate(DIGITS_TO_ZERO))
+    description, _, date_text = line.rpartition("|") if "|" in line else (line, "", "")
+    layout = _find_position_layout(_mask_digits(description))
     if layout is None:
         return None
-    kind, has_location, start_slice, end_slice, page_slice, date_layout = layout
+    kind, has_location, start_slice, end_slice, page_slice = layout
     start, end = line[start_slice] or "0", line[end_slice]
     if len(end) < len(start):  # Old firmware writes 5444-5445 as "5444-45".
         end = start[: len(start) - len(end)] + end
     label = format_book_location(line[page_slice], start if has_location else None)
-    created_at = _read_date(line, date_layout, timezone) if date_layout else None
-    return Header(kind, has_location, int(start), int(end), label, created_at)
+    return Header(kind, has_location, int(start), int(end), label, _parse_date(date_text, timezone))
 
 
-def _read_date(line: str, layout: _DateLayout, timezone: tzinfo) -> datetime | None:
+def _mask_digits(text: str) -> bytes:
+    """Texts that differ only in their digits share a layout, which is found once and cached."""
+    return text.encode().translate(DIGITS_TO_ZERO)
+
+
+def _parse_date(text: str, timezone: tzinfo) -> datetime | None:
+    layout = _find_date_layout(_mask_digits(text))
+    if layout is None:
+        return None
     year_slice, month, day, hour_slice, minute, second, half_day_offset = layout
-    year, hour = int(line[year_slice]), int(line[hour_slice])
+    year, hour = int(text[year_slice]), int(text[hour_slice])
     try:
         return datetime(
             year + 2000 if year < 100 else year,
-            month if isinstance(month, int) else int(line[month]),
-            int(line[day]),
+            month if isinstance(month, int) else int(text[month]),
+            int(text[day]),
             hour if half_day_offset is None else hour % 12 + half_day_offset,
-            int(line[minute]),
-            int(line[second] or 0),
+            int(text[minute]),
+            int(text[second] or 0),
             tzinfo=timezone,
         )
     except (ValueError, OverflowError):
         return None
 
 
-@lru_cache(maxsize=16_384)
-def _find_layout(masked_line: bytes) -> _HeaderLayout | None:
-    line = masked_line.decode()
-    description = line.rpartition("|")[0] or line
+@lru_cache(maxsize=LAYOUT_CACHE_SIZE)
+def _find_position_layout(masked_description: bytes) -> _PositionLayout | None:
+    description = masked_description.decode()
     kind = find_entry_kind(description)
     if kind is None:
         return None
     location, page = LOCATION_RANGE.search(description), find_page_range(description)
-    return _HeaderLayout(
+    return _PositionLayout(
         kind,
         has_location=location is not None,
         start=_get_slice(location or page, "start"),
         end=_get_slice(location or page, "end"),
         page=_get_slice(page, "start") if page else _get_slice(ROMAN_PAGE.search(description), 1),
-        date=_find_date_layout(line, len(description)),
     )
 
 
-def _find_date_layout(line: str, offset: int) -> _DateLayout | None:
-    time = CLOCK_TIME.search(line, offset)
+@lru_cache(maxsize=LAYOUT_CACHE_SIZE)
+def _find_date_layout(masked_text: bytes) -> _DateLayout | None:
+    text = masked_text.decode()
+    time = CLOCK_TIME.search(text)
     if time is None:
         return None
-    numbers = [_get_slice(number, 0) for number in NUMBER.finditer(line, offset, time.start())]
-    words = WORD.findall(line[offset : time.start()].lower())
+    numbers = [_get_slice(number, 0) for number in NUMBER.finditer(text, 0, time.start())]
+    words = WORD.findall(text[: time.start()].lower())
     months = [MONTHS[word] for word in words if word in MONTHS]
     month: slice | int
     if months and len(numbers) == 2:
         (day, year), month = numbers, months[0]
-    elif "年" in line and len(numbers) == 3:
+    elif "年" in text and len(numbers) == 3:
         year, month, day = numbers
     else:
         return None
     hour, minute, second = (_get_slice(time, group) for group in (1, 2, 3))
     # Chinese writes the half of the day just before the time. An earlier "am" is German for "on".
-    clock_text = line[time.start() - 3 :]
+    clock_text = text[max(0, time.start() - 3) :]
     half_day_offset = 12 if AFTERNOON.search(clock_text) else None
     if MORNING.search(clock_text):
         half_day_offset = 0

@@ -4,7 +4,6 @@ from bisect import bisect_right
 from dataclasses import dataclass
 
 from margent.imports.parsers.kindle_header import Header
-from margent.library.duplicates import normalize_whitespace
 
 # Bounds the comparisons of each clipping, so that time stays linear if all share one position.
 MAX_NEIGHBOR_COUNT = 50
@@ -67,8 +66,7 @@ def attach_notes(highlights: list[Clipping], notes: list[Clipping]) -> list[str]
 def _is_resized(first: Clipping, second: Clipping) -> bool:
     if first.header.has_location != second.header.has_location:
         return False
-    first_text, second_text = normalize_whitespace(first.text), normalize_whitespace(second.text)
-    return first_text != second_text and (first_text in second_text or second_text in first_text)
+    return first.text in second.text or second.text in first.text
 
 
 def _find_annotated_highlight(highlights: list[Clipping], note: Clipping) -> Clipping | None:
