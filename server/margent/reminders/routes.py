@@ -1,4 +1,4 @@
-from flask import redirect, render_template, request
+from flask import make_response, redirect, render_template, request
 from werkzeug import Response
 
 from margent.accounts.models import User
@@ -52,6 +52,6 @@ def stop_reminder_email() -> Response:
 
 def _render_unsubscribe_page(user: User | None) -> Response:
     if user is None:
-        return Response(render_template("unsubscribe.html", state="invalid"), 404)
+        return make_response(render_template("unsubscribe.html", state="invalid"), 404)
     state = "subscribed" if is_subscribed(user) else "unsubscribed"
-    return Response(render_template("unsubscribe.html", state=state))
+    return make_response(render_template("unsubscribe.html", state=state))
