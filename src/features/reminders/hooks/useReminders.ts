@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/hooks/useServices';
@@ -19,6 +20,13 @@ export function useReminders(): void {
     const { permission, refreshPermission } = useNotificationPermission();
     const foregroundCount = useForegroundCount();
     const pushMode = usePushMode(permission === 'granted');
+    const { mutate: claimDevice } = useMutation({
+        async mutationFn() {
+            // The sync comes first, because another phone may have changed reminderDeviceId.
+            await syncScheduler.requestSync();
+            await store.writeRecords(claimReminderDevice);
+        },
+    });
 
     usePermissionPrompt();
     useLocalReminders(pushMode);
@@ -29,10 +37,8 @@ export function useReminders(): void {
     useEffect(() => void refreshPermission(), [foregroundCount, refreshPermission]);
 
     useEffect(() => {
-        if (permission !== 'granted') return;
-        // The sync comes first, because another phone may have changed reminderDeviceId.
-        void syncScheduler.requestSync().then(() => store.writeRecords(claimReminderDevice));
-    }, [foregroundCount, permission, store, syncScheduler]);
+        if (permission === 'granted') claimDevice();
+    }, [claimDevice, foregroundCount, permission]);
 }
 
 function openReview(): void {
