@@ -3,11 +3,11 @@ import type { RouteDefinitions } from '@/navigation/types';
 import { ImportGuideScreen } from './screens/ImportGuideScreen';
 import { ImportJobScreen } from './screens/ImportJobScreen';
 import { ImportScreen } from './screens/ImportScreen';
-import type { SourceName } from './sources';
+import type { MethodName, SourceName } from './sources';
 
 export type ImportsParamList = {
     Import: undefined;
-    ImportGuide: { source: SourceName };
+    ImportGuide: { source: SourceName; methodName?: MethodName };
     ImportJob: { jobId: string };
 };
 

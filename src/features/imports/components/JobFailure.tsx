@@ -8,13 +8,19 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { StatusView } from '@/components/StatusView';
 
 import { describeFailure } from '../describeJob';
+import { SOURCES } from '../sources';
 import type { ImportJob, ImportSource } from '../types';
 
 export const JobFailure: FC<{ job: ImportJob }> = ({ job }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const openGuide = (source: ImportSource): void =>
-        navigation.dispatch(StackActions.popTo('ImportGuide', { source }));
+    const methodKind = job.fileName === null ? 'token' : 'file';
+    const openGuide = (source: ImportSource): void => {
+        const method = SOURCES[source].methods.find(({ kind }) => kind === methodKind);
+        navigation.dispatch(
+            StackActions.popTo('ImportGuide', { source, methodName: method?.name }),
+        );
+    };
 
     const { detectedSource } = job;
     const retryAction = { label: t('imports.tryAgain'), onPress: () => openGuide(job.source) };
@@ -26,7 +32,7 @@ export const JobFailure: FC<{ job: ImportJob }> = ({ job }) => {
         <ScrollBody>
             <StatusView
                 {...describeFailure(job)}
-                icon={job.fileName === null ? Unplug : FileX}
+                icon={methodKind === 'token' ? Unplug : FileX}
                 tone="error"
                 actions={switchAction ? [switchAction, retryAction] : [retryAction]}
             />

@@ -1,7 +1,7 @@
-import { type FC, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -13,27 +13,25 @@ import { ImportAppBar } from '../components/ImportAppBar';
 import { Instructions } from '../components/Instructions';
 import { KindleSyncStatus } from '../components/KindleSyncStatus';
 import { OfflineNotice } from '../components/OfflineNotice';
-import { StepHeading } from '../components/StepHeading';
+import { SourceHeader } from '../components/SourceHeader';
 import { TokenForm } from '../components/TokenForm';
 import { type MethodName, SOURCES } from '../sources';
 
 /** Explains how to get highlights out of one source, and takes its file or token. */
 export const ImportGuideScreen: FC = () => {
     const { t } = useTranslation();
-    const { source } = useRouteParams<'ImportGuide'>();
-    const { icon, color, methods } = SOURCES[source];
-    const [selectedName, setSelectedName] = useState<MethodName>();
-    const method = methods.find(({ name }) => name === selectedName) ?? methods[0];
+    const navigation = useNavigation();
+    const { source, methodName } = useRouteParams<'ImportGuide'>();
+    const { methods } = SOURCES[source];
+    const method = methods.find(({ name }) => name === methodName) ?? methods[0];
+    const handleMethodChange = (name: MethodName): void =>
+        navigation.dispatch(CommonActions.setParams({ methodName: name }));
 
     return (
         <Screen>
             <ImportAppBar step={method.kind === 'extension' ? undefined : 2} />
             <ScrollBody gap="l">
-                <IconTile icon={icon} size={40} backgroundColor={color} />
-                <StepHeading
-                    title={t(`imports.sources.${source}.heading`)}
-                    detail={t(`imports.sources.${source}.summary`)}
-                />
+                <SourceHeader source={source} />
                 {methods.length > 1 && (
                     <SegmentedControl
                         label={t('imports.methodLabel')}
@@ -42,7 +40,7 @@ export const ImportGuideScreen: FC = () => {
                             label: t(`imports.methods.${name}.label`),
                         }))}
                         value={method.name}
-                        onChange={setSelectedName}
+                        onChange={handleMethodChange}
                     />
                 )}
                 <OfflineNotice />
