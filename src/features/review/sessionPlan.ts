@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { listSourcedHighlights } from '@/services/database/highlightRepository';
 
-import { listReviewFlags } from './repositories/cardRepository';
 import { type PracticeScope, selectPracticeHighlightIds } from './repositories/practiceRepository';
 import { listDailyQueue } from './repositories/queueRepository';
 import { type GradeEntry, listDailyGrades } from './repositories/reviewLogRepository';
@@ -51,7 +51,7 @@ function createFixedPlan(
         async listRemainingIds(executor, grades) {
             const gradedIds = new Set(grades.map((entry) => entry.highlightId));
             const ungradedIds = highlightIds.filter((id) => !gradedIds.has(id));
-            return (await listReviewFlags(executor, ungradedIds))
+            return (await listSourcedHighlights(executor, ungradedIds))
                 .filter(({ inReview }) => inReview || !requiresInReview)
                 .map(({ id }) => id);
         },

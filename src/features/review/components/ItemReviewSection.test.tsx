@@ -14,13 +14,13 @@ beforeEach(async () => {
 });
 
 it('switches a whole book out of review', async () => {
-    fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Include in review'), 'valueChange', false);
 
     expect(await screen.findByText('0 of 3 highlights')).toBeOnTheScreen();
 });
 
 it('restores only the highlights that were in review on Undo', async () => {
-    fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Include in review'), 'valueChange', false);
     await screen.findByText('0 of 3 highlights');
 
     await pressButtons('Undo');

@@ -28,20 +28,6 @@ export async function findScheduledHighlight(
     return highlight ?? null;
 }
 
-/** Returns `inReview` of the visible highlights among `highlightIds`, in that order. */
-export function listReviewFlags(
-    executor: SqlExecutor,
-    highlightIds: string[],
-): Promise<ReviewFlag[]> {
-    return selectRecords(
-        executor,
-        `SELECT highlights.id, inReview
-         FROM json_each(?) AS requested CROSS JOIN ${VISIBLE_HIGHLIGHTS}
-         WHERE highlights.id = requested.value ORDER BY requested.key`,
-        [JSON.stringify(highlightIds)],
-    );
-}
-
 export function listItemReviewFlags(executor: SqlExecutor, itemId: string): Promise<ReviewFlag[]> {
     return selectRecords(
         executor,
