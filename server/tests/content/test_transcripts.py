@@ -12,6 +12,7 @@ from margent.content.transcripts.parsers import parse_transcript
 PUBLISHER_TRANSCRIPTS = {
     "vtt": "WEBVTT\n\n01:02.000 --> 01:04.000\n<v Ada>Salt &amp;\n<i>pepper</i>\n",
     "srt": "1\r\n00:01:02,000 --> 00:01:04,000\r\nAda: Salt &\r\n<i>pepper</i>\r\n",
+    "srt with CR": "1\r00:01:02,000 --> 00:01:04,000\rAda: Salt & pepper\r",
     "json": '{"segments": [{"startTime": 62, "speaker": "Ada", "body": "Salt & pepper"}]}',
     "html": "<cite>Ada:</cite><time>1:02</time><p>Salt &amp; pepper</p>",
 }
@@ -34,6 +35,11 @@ def test_parses_each_podcast_format(format_name):
 @pytest.mark.parametrize("format_name", YOUTUBE_TRANSCRIPTS)
 def test_parses_each_youtube_format(format_name):
     assert parse_transcript(YOUTUBE_TRANSCRIPTS[format_name]) == [Cue(62, "It's so")]
+
+
+def test_a_json_segment_without_a_time_follows_the_previous_one():
+    text = '{"segments": [{"startTime": 4, "body": "In"}, {"startTime": null, "body": "1854"}]}'
+    assert parse_transcript(text) == [Cue(4, "In"), Cue(4, "1854")]
 
 
 def test_a_colon_inside_a_sentence_names_no_speaker():

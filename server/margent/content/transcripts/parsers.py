@@ -22,7 +22,8 @@ SPEAKER_PREFIX = re.compile(r"([^\W\d][\w.'’-]{0,20}(?: [\w.'’-]{1,20}){0,2}
 
 
 class _JsonSegment(ExternalSchema):
-    start_time: float
+    start_time: float | None = None
+    """Word-level transcribers leave it out for a word that they could not align."""
     body: str = ""
     speaker: str | None = None
 
@@ -36,8 +37,9 @@ def parse_transcript(text: str) -> list[Cue]:
 
     The format is detected from the content, because feeds often declare the wrong media type.
     """
+    normalized_text = "\n".join(map(normalize_line, text.splitlines())).lstrip("\ufeff\n")
     try:
-        cues = [_normalize_cue(cue) for cue in _parse_cues(text.lstrip("\ufeff \t\r\n"))]
+        cues = [_normalize_cue(cue) for cue in _parse_cues(normalized_text)]
     except (OverflowError, ParseError, ValueError, webvtt.WebVTTError) as error:
         raise FetchError("transcript_unreadable", "The transcript is malformed") from error
     cues = [cue for cue in cues if cue.text]
@@ -81,8 +83,10 @@ def _split_speaker_prefix(cue: Cue) -> Cue:
 
 
 def _parse_json(text: str) -> Iterator[Cue]:
+    start = 0.0
     for segment in _JsonTranscript.model_validate_json(text).segments:
-        yield Cue(segment.start_time, segment.body, segment.speaker)
+        start = start if segment.start_time is None else segment.start_time
+        yield Cue(start, segment.body, segment.speaker)
 
 
 def _parse_timed_text(text: str) -> Iterator[Cue]:
