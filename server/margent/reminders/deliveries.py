@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, Select, Text, cast, column, delete, exists, select, values
+from sqlalchemy import Date, Select, Text, cast, column, delete, exists, func, select, values
 from sqlalchemy.dialects.postgresql import insert
 
 from margent.accounts.models import User
@@ -17,8 +17,10 @@ def list_due_user_ids(channel: DeliveryChannel, now: datetime) -> Sequence[str]:
     timezones = db.session.scalars(select(User.timezone).distinct()).all()
     if not timezones:
         return []
-    statement = _select_due_users(channel, now, timezones).with_only_columns(cast(User.id, Text))
-    return db.session.scalars(statement).all()
+    # One array is several times faster to load than one row per user.
+    user_ids = func.array_agg(cast(User.id, Text))
+    statement = _select_due_users(channel, now, timezones).with_only_columns(user_ids)
+    return db.session.scalar(statement) or []
 
 
 def find_due_user(user_id: str, channel: DeliveryChannel, now: datetime) -> User | None:

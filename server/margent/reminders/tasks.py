@@ -9,7 +9,7 @@ from margent.reminders.deliveries import delete_expired_deliveries, list_due_use
 from margent.reminders.models import DeliveryChannel
 from margent.reminders.service import list_server_channels, send_reminder
 
-BATCH_SIZE = 250
+BATCH_SIZE = 500
 # Each tick enqueues every reminder that is still due, so the tasks of earlier ticks expire.
 TICK_INTERVAL_SECONDS = 60
 
