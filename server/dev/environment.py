@@ -24,6 +24,7 @@ def apply_default_environment() -> None:
         "INBOX_DOMAIN": "in.margent.example",
         "INBOUND_SMTP_PORT": str(int(api_port) + 2),
         "MCP_URL": f"http://localhost:{mcp_port}/mcp",
+        "NOTION_API_URL": f"http://127.0.0.1:{api_port}/dev/notion",
         "TERMS_URL": "https://margent.example/terms",
         "PRIVACY_URL": "https://margent.example/privacy",
         "CONTACT_EMAIL": "hello@margent.example",

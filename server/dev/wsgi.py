@@ -1,6 +1,7 @@
 """The development entry point, for gunicorn, Celery and the `flask` command."""
 
 from dev.environment import apply_default_environment
+from dev.notion.routes import blueprint as notion_blueprint
 from dev.receipts import FakeReceiptValidator
 from dev.reminders import RecordingPushSender
 from dev.reminders import blueprint as reminders_blueprint
@@ -23,4 +24,5 @@ app = create_app(
     ),
 )
 app.register_blueprint(dev_blueprint)
+app.register_blueprint(notion_blueprint)
 app.register_blueprint(reminders_blueprint)

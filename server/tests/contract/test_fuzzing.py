@@ -1,5 +1,6 @@
 """Schemathesis sends valid and invalid input to every operation, in process. No task runs."""
 
+import httpx
 import pytest
 import requests
 import schemathesis
@@ -18,7 +19,11 @@ def refuse_outgoing_requests(monkeypatch):
     def raise_connection_error(*_args, **_kwargs):
         raise requests.ConnectionError("Generated input must not reach another host")
 
+    def raise_connect_error(*_args, **_kwargs):
+        raise httpx.ConnectError("Generated input must not reach Notion")
+
     monkeypatch.setattr(requests.Session, "send", raise_connection_error)
+    monkeypatch.setattr(httpx.Client, "send", raise_connect_error)
 
 
 @pytest.fixture

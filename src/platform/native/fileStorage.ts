@@ -29,7 +29,7 @@ export const fileStorage: FileStorage = {
     },
 };
 
-function getFile(path: string): File {
+export function getFile(path: string): File {
     return new File(Paths.document, path);
 }
 

@@ -32,7 +32,7 @@ async function findBlob(path: string): Promise<Blob | undefined> {
     return (await caches.match(`/${path}`, options))?.blob();
 }
 
-async function getBlob(path: string): Promise<Blob> {
+export async function getBlob(path: string): Promise<Blob> {
     const blob = await findBlob(path);
     if (!blob) throw new Error(`No file at path ${path}`);
     return blob;

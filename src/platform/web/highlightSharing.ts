@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { captureRef } from 'react-native-view-shot';
 
 import type { HighlightSharing, ShareOutcome } from '../highlightSharing';
+import { saveFile } from './saveFile';
 
 const IMAGE_FILE_NAME = 'margent.png';
 
@@ -12,10 +13,7 @@ export const highlightSharing: HighlightSharing = {
         const files = [new File([image], IMAGE_FILE_NAME, { type: image.type })];
         if (navigator.canShare?.({ files })) return presentShareSheet({ files });
 
-        const link = document.createElement('a');
-        link.href = dataUri;
-        link.download = IMAGE_FILE_NAME;
-        link.click();
+        saveFile(dataUri, IMAGE_FILE_NAME);
         return 'saved';
     },
     async shareText(text) {
