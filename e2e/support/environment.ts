@@ -18,6 +18,7 @@ export const BUNDLED_API_URL = 'http://api.localhost';
 export const LAUNCH_OPTIONS = {
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     args: [
+        '--use-fake-device-for-media-stream',
         // No other host name resolves, so a page can reach only loopback.
         `--host-resolver-rules=MAP api.localhost 127.0.0.1:${API_PORT}, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1`,
     ],

@@ -7,5 +7,6 @@ export type ScanParamList = {
 };
 
 export const scanRoutes: RouteDefinitions<ScanParamList> = {
-    Scan: { component: ScanScreen },
+    // The swipe that goes back would conflict with selecting lines.
+    Scan: { component: ScanScreen, options: { gestureEnabled: false } },
 };

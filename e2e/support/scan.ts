@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+import { pressButton } from './app';
+
+export async function openScan(page: Page) {
+    await pressButton(page, /^Add( to library)?$/);
+    await pressButton(page, /^Scan page/);
+}
+
+/** Drags from the recognized line at `startIndex` to the one at `endIndex`. */
+export async function swipeLines(page: Page, startIndex: number, endIndex: number) {
+    await page.getByRole('checkbox').nth(startIndex).hover();
+    await page.mouse.down();
+    const box = (await page.getByRole('checkbox').nth(endIndex).boundingBox())!;
+    await page.mouse.move(box.x + box.width - 10, box.y + box.height / 2, { steps: 8 });
+    await page.mouse.up();
+}
