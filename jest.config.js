@@ -2,7 +2,13 @@ const ESM_PACKAGES =
     'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom|react-error-boundary';
 
 const sharedOptions = {
-    roots: ['<rootDir>/src', '<rootDir>/reader', '<rootDir>/tests', '<rootDir>/dev'],
+    roots: [
+        '<rootDir>/src',
+        '<rootDir>/reader',
+        '<rootDir>/tests',
+        '<rootDir>/dev',
+        '<rootDir>/extension',
+    ],
     moduleNameMapper: {
         '^@/(.*)$': '<rootDir>/src/$1',
         '^@reader/(.*)$': '<rootDir>/reader/$1',

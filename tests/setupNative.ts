@@ -3,6 +3,7 @@ import '@/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { resetNetworkState } from './fakes/network';
 import { mockApi } from './mockApi';
@@ -33,6 +34,9 @@ const logWarning = console.warn;
 console.warn = (...values) => {
     if (!LIBRARY_WARNING.test(String(values[0]))) logWarning(...values);
 };
+
+// The preset reports version 0, for which Paper selects an unsupported animation driver.
+Platform.constants.reactNativeVersion.minor = ReactNativeVersion.minor;
 
 configure({ asyncUtilTimeout: 5000 });
 

@@ -14,6 +14,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { SheetContext } from './SheetContext';
 import { Text } from './Text';
+import { hideToast } from './toast';
 
 const OPEN_ANIMATION = { duration: 280 };
 export const CLOSE_DURATION_MS = 220;
@@ -48,6 +49,7 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
     useBackButton(isOpen, onClose);
     useEffect(() => {
         if (isOpen) {
+            hideToast();
             sheetRef.current?.expand();
         } else {
             Keyboard.dismiss();

@@ -25,3 +25,7 @@ export function showToast(content: ToastContent): void {
 export function showErrorToast(message: string): void {
     showToast({ message, icon: CircleAlert });
 }
+
+export function hideToast(): void {
+    Toast.hide();
+}

@@ -27,7 +27,7 @@ export const TYPOGRAPHY = {
         lineHeight: 32,
         letterSpacing: -0.2,
     },
-    titleLarge: { fontFamily: FONTS.serifSemiBold, fontSize: 20, lineHeight: 26 },
+    titleLarge: { fontFamily: FONTS.serifSemiBold, fontSize: 20, lineHeight: 28 },
     titleMedium: { fontFamily: FONTS.serifSemiBold, fontSize: 16, lineHeight: 22 },
     quoteLarge: { fontFamily: FONTS.serif, fontSize: 23, lineHeight: 34 },
     quoteMedium: { fontFamily: FONTS.serif, fontSize: 19, lineHeight: 29 },
