@@ -7,14 +7,23 @@ import { playHaptic } from '@/services/haptics';
 
 import { IconButton } from './IconButton';
 
+const SURFACE_COLORS = { plain: 'onSurface', selected: 'accent' } as const;
+const FEATURED_COLORS = { plain: 'onFeatured', selected: 'brand' } as const;
+
 interface FavoriteButtonProps {
     entity: 'item' | 'highlight';
     record: { id: string; isFavorite: boolean };
+    isOnFeatured?: boolean;
 }
 
-export const FavoriteButton: FC<FavoriteButtonProps> = ({ entity, record: { id, isFavorite } }) => {
+export const FavoriteButton: FC<FavoriteButtonProps> = ({
+    entity,
+    record: { id, isFavorite },
+    isOnFeatured,
+}) => {
     const { t } = useTranslation();
     const updateRecord = useUpdateRecord(entity);
+    const colors = isOnFeatured ? FEATURED_COLORS : SURFACE_COLORS;
     const handlePress = (): void => {
         playHaptic('selection');
         updateRecord(id, { isFavorite: !isFavorite });
@@ -24,7 +33,7 @@ export const FavoriteButton: FC<FavoriteButtonProps> = ({ entity, record: { id, 
         <IconButton
             icon={Heart}
             label={t(isFavorite ? 'library.actions.unfavorite' : 'library.actions.favorite')}
-            color={isFavorite ? 'accent' : 'onSurface'}
+            color={isFavorite ? colors.selected : colors.plain}
             isFilled={isFavorite}
             onPress={handlePress}
         />
