@@ -12,11 +12,8 @@ MAX_QUERY_WORD_COUNT = 40
 # The share of a score that comes from word-to-word matches; the rest is whole-text similarity.
 WORD_MATCH_SHARE = 0.25
 MAX_UNKNOWN_WORD_WEIGHT = 10
-MIN_SCORE = 0.15
+MIN_SCORE = 0.12
 MIN_SHARE_OF_BEST_SCORE = 0.45
-# The best texts are assumed to be relevant, and raise the scores of the texts that resemble them.
-FEEDBACK_TEXT_COUNT = 5
-FEEDBACK_WEIGHT = 0.3
 
 
 class MeaningQuery:
@@ -41,7 +38,6 @@ class MeaningQuery:
         scores = self.score_texts(texts, vectors).clip(min=0)
         if not is_query_related(scores, self._known_weights, passage_count):
             return []
-        scores += FEEDBACK_WEIGHT * _compute_feedback(scores, vectors)
         cutoff = max(MIN_SCORE, MIN_SHARE_OF_BEST_SCORE * scores.max())
         return [int(index) for index in np.argsort(-scores, stable=True) if scores[index] >= cutoff]
 
@@ -71,11 +67,3 @@ class MeaningQuery:
             rows = [row_indexes[word] for word in words]
             matches[index] = similarities[rows].max(axis=0, initial=0)
         return matches
-
-
-def _compute_feedback(scores: FloatArray, vectors: FloatArray) -> FloatArray:
-    """Return the similarity of each text to the other best texts, weighted by their `scores`."""
-    best_indexes = np.argsort(scores)[-FEEDBACK_TEXT_COUNT:]
-    similarities = vectors @ vectors[best_indexes].T
-    similarities[best_indexes, np.arange(len(best_indexes))] = 0
-    return similarities @ scores[best_indexes]
