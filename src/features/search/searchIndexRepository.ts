@@ -5,7 +5,7 @@ import { selectCount } from '@/services/database/rows';
 
 import { normalizeSearchText } from './searchText';
 
-export const INDEX_BATCH_SIZE = 500;
+export const INDEX_BATCH_SIZE = 1000;
 
 const NEXT_BATCH = `searchIndexQueue ORDER BY sequence LIMIT ${INDEX_BATCH_SIZE}`;
 
