@@ -88,6 +88,14 @@ def test_readwise_skips_deleted_and_unreadable_highlights(imports, service):
     assert (counts["highlightCount"], counts["skippedCount"]) == (1, 2)
 
 
+def test_readwise_titles_that_share_a_url_stay_separate(imports, service):
+    episode = {"source_url": "https://example.com/show", "highlights": [{"text": "One."}]}
+    page = {"results": [episode | {"title": "Episode 1"}, episode | {"title": "Episode 2"}]}
+    service.expect_request(READWISE_PATH).respond_with_json(page)
+
+    assert imports.preview_token("readwise")["counts"]["itemCount"] == 2
+
+
 def test_retry_after_is_honored(imports, service, delays):
     service.expect_ordered_request(READWISE_PATH).respond_with_data("", 429, {"Retry-After": "17"})
     serve_readwise_page(service, {"text": "One."})

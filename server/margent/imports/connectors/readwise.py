@@ -1,5 +1,6 @@
 """Readwise's export API."""
 
+from collections import defaultdict
 from collections.abc import Callable, Iterator
 from contextlib import closing
 from datetime import UTC
@@ -66,7 +67,18 @@ def fetch_readwise_library(token: str, report_progress: Callable[[int], None]) -
             parsed.items += [_convert_book(book, parsed) for book in books]
             highlight_count += sum(len(book.highlights or []) for book in books)
             report_progress(highlight_count)
+    _remove_shared_urls(parsed.items)
     return parsed
+
+
+def _remove_shared_urls(items: list[ParsedItem]) -> None:
+    """A URL identifies an item, so one that several titles share would merge them."""
+    titles_by_url: defaultdict[str | None, set[str]] = defaultdict(set)
+    for item in items:
+        titles_by_url[item.source_url].add(item.title)
+    for item in items:
+        if len(titles_by_url[item.source_url]) > 1:
+            item.source_url = None
 
 
 def _fetch_pages(client: SourceClient) -> Iterator[list[_Book]]:
