@@ -30,8 +30,8 @@ test('rejected changes', async ({ page }) => {
         return route.continue({ postData: { ...body, changes } });
     });
     await openTab(page, 'Feed');
-    await page.getByRole('button', { name: 'Remove from favorites' }).first().click();
-    await page.getByRole('button', { name: 'Add to favorites' }).nth(1).click();
+    await page.getByRole('button', { name: 'Unfavorite' }).first().click();
+    await page.getByRole('button', { name: 'Favorite', exact: true }).nth(1).click();
     await openTab(page, 'More');
     await expect(page.getByText('2 changes weren’t saved')).toBeVisible();
     await captureScreen(page, 'more-rejected');

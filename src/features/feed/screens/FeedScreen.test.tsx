@@ -27,9 +27,9 @@ it('offers Import when there are no highlights', async () => {
 it('favorites a highlight from its card', async () => {
     const { user, store, highlightId } = await renderFeed(['Simplify.']);
 
-    await user.press(screen.getByRole('button', { name: 'Add to favorites' }));
+    await user.press(screen.getByRole('button', { name: 'Favorite' }));
 
-    expect(await screen.findByRole('button', { name: 'Remove from favorites' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Unfavorite' })).toBeOnTheScreen();
     expect((await findRecord(store.database, 'highlight', highlightId))?.isFavorite).toBe(true);
 });
 
@@ -54,8 +54,8 @@ it('keeps the visible quote when another card becomes the only favorite', async 
     const getQuoteText = () => screen.getAllByText(/^Passage/)[0]!.props.children;
     const expected = getQuoteText();
 
-    await user.press(screen.getAllByRole('button', { name: 'Add to favorites' })[1]!);
-    await screen.findAllByRole('button', { name: 'Remove from favorites' });
+    await user.press(screen.getAllByRole('button', { name: 'Favorite' })[1]!);
+    await screen.findAllByRole('button', { name: 'Unfavorite' });
 
     expect(getQuoteText()).toBe(expected);
 });
