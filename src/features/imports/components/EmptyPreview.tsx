@@ -3,14 +3,14 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { ActionFooter } from '@/components/ActionFooter';
 import { ScrollBody } from '@/components/ScrollBody';
+import { StepHeading } from '@/components/StepHeading';
 
 import { useDiscardImport } from '../hooks/useImportJob';
 import type { ImportJob } from '../types';
-import { ActionFooter } from './ActionFooter';
 import { CountTiles } from './CountTiles';
 import { JobNotices } from './JobNotices';
-import { StepHeading } from './StepHeading';
 
 /** The preview of an import that would add nothing. */
 export const EmptyPreview: FC<{ job: ImportJob }> = ({ job }) => {

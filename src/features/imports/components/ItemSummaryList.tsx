@@ -1,13 +1,13 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabeledGroup } from '@/components/LabeledGroup';
 import { Row } from '@/components/Row';
 import { SourceLine } from '@/components/SourceLine';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
 
 import type { ImportJob } from '../types';
-import { LabeledGroup } from './LabeledGroup';
 
 export const ItemSummaryList: FC<Pick<ImportJob, 'summary'>> = ({ summary }) => {
     const { t } = useTranslation();

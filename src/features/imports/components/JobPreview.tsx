@@ -4,21 +4,21 @@ import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { ActionFooter } from '@/components/ActionFooter';
 import { InlineBanner } from '@/components/InlineBanner';
 import { ScrollBody } from '@/components/ScrollBody';
+import { StepHeading } from '@/components/StepHeading';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { describeRequestError } from '@/i18n/describeRequestError';
 
 import { describeOrigin } from '../describeJob';
 import { useConfirmImport, useDiscardImport } from '../hooks/useImportJob';
 import type { ImportJob, ReviewChoice } from '../types';
-import { ActionFooter } from './ActionFooter';
 import { CountTiles } from './CountTiles';
 import { ItemSummaryList } from './ItemSummaryList';
 import { JobNotices } from './JobNotices';
 import { OfflineNotice } from './OfflineNotice';
 import { ReviewChoicePicker } from './ReviewChoicePicker';
-import { StepHeading } from './StepHeading';
 
 export const JobPreview: FC<{ job: ImportJob }> = ({ job }) => {
     const { t } = useTranslation();

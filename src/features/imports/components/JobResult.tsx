@@ -5,13 +5,13 @@ import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { ActionFooter } from '@/components/ActionFooter';
 import { ScrollBody } from '@/components/ScrollBody';
 import { playHaptic } from '@/services/haptics';
 
 import { describeAdditions, describeOrigin } from '../describeJob';
 import { useHasPulledCards } from '../hooks/useHasPulledCards';
 import type { ImportJob } from '../types';
-import { ActionFooter } from './ActionFooter';
 import { ItemSummaryList } from './ItemSummaryList';
 import { JobPanel } from './JobPanel';
 

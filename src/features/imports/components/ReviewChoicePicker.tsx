@@ -2,11 +2,11 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
+import { LabeledGroup } from '@/components/LabeledGroup';
 import { OptionCard } from '@/components/OptionCard';
 import { useUser } from '@/hooks/useUser';
 
 import type { ReviewChoice } from '../types';
-import { LabeledGroup } from './LabeledGroup';
 
 const CHOICES: ReviewChoice[] = ['gradual', 'tomorrow', 'none'];
 

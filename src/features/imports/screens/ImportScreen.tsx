@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabeledGroup } from '@/components/LabeledGroup';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { StepHeading } from '@/components/StepHeading';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 
 import { ImportAppBar } from '../components/ImportAppBar';
 import { KindleSyncStatus } from '../components/KindleSyncStatus';
-import { LabeledGroup } from '../components/LabeledGroup';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { RecentImports } from '../components/RecentImports';
 import { SourceTile } from '../components/SourceTile';
-import { StepHeading } from '../components/StepHeading';
 import { useRecentImportJobs } from '../hooks/useImportJob';
 import { isPending } from '../jobStatus';
 import { type SourceName, SOURCES } from '../sources';

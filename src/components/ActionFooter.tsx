@@ -1,7 +1,8 @@
 import type { FC, PropsWithChildren } from 'react';
 
-import { Box } from '@/components/Box';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+
+import { Box } from './Box';
 
 /** Keeps the buttons of a screen visible below its scrolling content. */
 export const ActionFooter: FC<PropsWithChildren> = ({ children }) => (

@@ -1,7 +1,7 @@
 import type { FC, PropsWithChildren } from 'react';
 
-import { Box } from '@/components/Box';
-import { SectionLabel } from '@/components/SectionLabel';
+import { Box } from './Box';
+import { SectionLabel } from './SectionLabel';
 
 /** Content under a label that lines up with the title of a ListSection. */
 export const LabeledGroup: FC<PropsWithChildren<{ label: string }>> = ({ label, children }) => (

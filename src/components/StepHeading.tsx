@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 
-import { Box } from '@/components/Box';
-import { Text } from '@/components/Text';
+import { Box } from './Box';
+import { Text } from './Text';
 
 export const StepHeading: FC<{ title: string; detail: string }> = ({ title, detail }) => (
     <Box gap="xxs">
