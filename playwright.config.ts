@@ -38,7 +38,14 @@ export default defineConfig({
             command:
                 'poetry -C server run python -m dev --temporary --only api worker inbound-mail mailbox',
             url: `${API_URL}/health`,
-            env: { API_PORT: String(API_PORT), WEB_URL },
+            env: {
+                API_PORT: String(API_PORT),
+                WEB_URL,
+                // The server's requests to these services get a 404 from itself, on loopback.
+                YOUTUBE_URL: API_URL,
+                YOUTUBE_THUMBNAIL_URL: API_URL,
+                X_OEMBED_URL: `${API_URL}/oembed`,
+            },
             timeout: 180_000,
             stdout: 'pipe',
             gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
