@@ -1,6 +1,3 @@
-import articleScript from './generated/article.json';
-import epubScript from './generated/epub.json';
-import styles from './generated/styles.json';
 import { EMBED_ORIGINS } from './protocol/embedOrigins';
 import type { ReaderFormat } from './protocol/hostMessages';
 
@@ -11,9 +8,14 @@ const SOURCE_DIRECTIVES: Record<ReaderFormat, string> = {
     pdf: 'img-src blob: data:; worker-src blob:',
 };
 
+export interface PageScript {
+    source: string;
+    /** The SHA-256 of `source`, in base64. */
+    hash: string;
+}
+
 /** Returns the self-contained page for `format`. Its policy runs no script but its own. */
-export async function loadPageHtml(format: ReaderFormat): Promise<string> {
-    const script = await loadScript(format);
+export function buildPageHtml(format: ReaderFormat, script: PageScript, styles: string): string {
     // pdf.js decodes JPEG 2000 and JBIG2 images with WebAssembly.
     const wasmSource = format === 'pdf' ? " 'wasm-unsafe-eval'" : '';
     const policy = [
@@ -28,20 +30,8 @@ export async function loadPageHtml(format: ReaderFormat): Promise<string> {
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
-<style>${styles.source}</style>
+<style>${styles}</style>
 </head>
 <body><script>${script.source}</script></body>
 </html>`;
-}
-
-/** Returns a CMap, standard font or image decoder of pdf.js in base64, or null. */
-export async function loadPdfAsset(fileName: string): Promise<string | null> {
-    const assets: Record<string, string> = (await import('./generated/pdfAssets.json')).default;
-    return assets[fileName] ?? null;
-}
-
-/** The PDF script is several megabytes, so the web build loads it only on demand. */
-async function loadScript(format: ReaderFormat): Promise<{ source: string; hash: string }> {
-    if (format === 'pdf') return (await import('./generated/pdf.json')).default;
-    return format === 'epub' ? epubScript : articleScript;
 }

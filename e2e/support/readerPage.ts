@@ -1,9 +1,11 @@
 /** Runs a reader page without the app, connected in the way that Android's WebView connects it. */
+import { readFileSync } from 'node:fs';
+
 import { expect, type Page } from '@playwright/test';
 
 import strings from '@/i18n/en/reader.json';
 import tokens from '@/theme/tokens.json';
-import { loadPageHtml, loadPdfAsset } from '@reader/pageHtml';
+import { buildPageHtml } from '@reader/pageHtml';
 import type {
     ArticleSource,
     HostMessage,
@@ -48,8 +50,13 @@ function buildSource(document: PageDocument): OpenMessage['source'] {
     return { format: 'article', ...header, ...content, labels: strings.player, ...document };
 }
 
-async function readResource(document: PageDocument, resource: Resource) {
-    if (resource.kind === 'pdfAsset') return loadPdfAsset(resource.fileName);
+function readGeneratedFile(name: string) {
+    return JSON.parse(readFileSync(`reader/generated/${name}.json`, 'utf8'));
+}
+
+function readResource(document: PageDocument, resource: Resource): string | null {
+    if (resource.kind === 'pdfAsset')
+        return readGeneratedFile('pdfAssets')[resource.fileName] ?? null;
     if (resource.kind === 'image' || !('file' in document)) return null;
     return document.file.toString('base64', resource.offset, resource.offset + resource.length);
 }
@@ -69,10 +76,13 @@ export async function openReaderPage(
         passage: null,
     };
     const messages: PageMessage[] = [];
+    // Playwright's own bindings inject a large script, which would distort the benchmarks.
+    const session = await page.context().newCDPSession(page);
 
     async function sendMessage(message: HostMessage) {
         const eventOptions = JSON.stringify({ data: JSON.stringify(message) });
-        await page.evaluate(`document.dispatchEvent(new MessageEvent('message', ${eventOptions}))`);
+        const expression = `document.dispatchEvent(new MessageEvent('message', ${eventOptions}))`;
+        await session.send('Runtime.evaluate', { expression });
     }
 
     function listMessages<Type extends PageMessage['type']>(type: Type) {
@@ -87,20 +97,29 @@ export async function openReaderPage(
 
     let resolveOpening = () => {};
     const opening = new Promise<void>((resolve) => (resolveOpening = resolve));
-    await page.exposeFunction('postToHost', async (json: string) => {
-        const message = parsePageMessage(json);
+    session.on('Runtime.bindingCalled', async ({ name, payload }) => {
+        const message = name === 'postToHost' && parsePageMessage(payload);
         if (!message) return;
         messages.push(message);
         if (message.type === 'location' || message.type === 'failed') resolveOpening();
         if (message.type === 'ready')
             await sendMessage({ type: 'open', source, ...defaults, ...overrides });
         if (message.type === 'resourceRequest') {
-            const base64 = await readResource(document, message.resource);
-            await sendMessage({ type: 'resource', requestId: message.requestId, base64 });
+            const base64 = readResource(document, message.resource);
+            // A test can close the page while it preloads a section.
+            await sendMessage({ type: 'resource', requestId: message.requestId, base64 }).catch(
+                () => {},
+            );
         }
     });
+    await session.send('Runtime.enable');
+    await session.send('Runtime.addBinding', { name: 'postToHost' });
     await page.addInitScript(BRIDGE_SCRIPT);
-    const body = await loadPageHtml(source.format);
+    const body = buildPageHtml(
+        source.format,
+        readGeneratedFile(source.format),
+        readGeneratedFile('styles').source,
+    );
     await page.route(PAGE_URL, (route) => route.fulfill({ contentType: 'text/html', body }));
     await page.goto(PAGE_URL);
     await opening;

@@ -89,6 +89,15 @@ describe('a highlight without a Margent anchor', () => {
         expect(findQuote(`Before ${expected} after.`, anchor)).toBe(expected);
     });
 
+    it('is found despite a footnote number when its text is long', () => {
+        const expected = FIRST_STANZA.replace('keep.', 'keep.12');
+        expect(findQuote(expected, parseAnchor({ anchor: '', text: FIRST_STANZA }))).toBe(expected);
+    });
+
+    it('does not match a similar phrase when its text is short', () => {
+        expect(findQuote(POEM, parseAnchor({ anchor: '', text: 'and frozen cake' }))).toBeNull();
+    });
+
     it('is not found when its text is only whitespace', () => {
         expect(findQuote(POEM, parseAnchor({ anchor: '', text: ' ' }))).toBeNull();
     });

@@ -7,6 +7,8 @@ import { type NormalizedText, normalizeText } from './normalizeText';
 const MAX_ERROR_RATIO = 0.15;
 // The approximate search takes time in proportion to this count and the length of the text.
 const MAX_ERROR_COUNT = 64;
+// With no context or section to confirm it, a shorter inexact match is often another phrase.
+const MIN_UNCONFIRMED_LENGTH = 80;
 // Unrelated prose scores up to about 0.45, because some letters always align.
 const MIN_CONTEXT_SIMILARITY = 0.7;
 
@@ -46,10 +48,14 @@ function findBestMatch(text: string, anchor: Anchor): Match | null {
     const prefix = normalizeText(anchor.prefix).text;
     const suffix = normalizeText(anchor.suffix).text;
     const hasContext = prefix !== '' || suffix !== '';
+    const allowsErrors =
+        hasContext ||
+        anchor.sectionIndex !== undefined ||
+        anchor.quote.length >= MIN_UNCONFIRMED_LENGTH;
     let bestMatch: Match | null = null;
     let bestScore = -1;
 
-    for (const match of findMatches(text, normalizeText(anchor.quote).text)) {
+    for (const match of findMatches(text, normalizeText(anchor.quote).text, allowsErrors)) {
         const textBefore = text.slice(Math.max(0, match.start - prefix.length), match.start);
         const prefixScore = getSimilarity(textBefore, prefix);
         const suffixScore = getSimilarity(text.slice(match.end, match.end + suffix.length), suffix);
@@ -64,13 +70,13 @@ function findBestMatch(text: string, anchor: Anchor): Match | null {
 }
 
 /** Returns every exact occurrence of `quote` or, if there is none, the closest approximate ones. */
-function findMatches(text: string, quote: string): Match[] {
+function findMatches(text: string, quote: string, allowsErrors: boolean): Match[] {
     if (quote === '') return [];
     const matches: Match[] = [];
     for (let start = text.indexOf(quote); start >= 0; start = text.indexOf(quote, start + 1)) {
         matches.push({ start, end: start + quote.length, errors: 0 });
     }
-    if (matches.length > 0) return matches;
+    if (matches.length > 0 || !allowsErrors) return matches;
     const maxErrorCount = Math.min(MAX_ERROR_COUNT, Math.floor(quote.length * MAX_ERROR_RATIO));
     return searchApproximately(text, quote, maxErrorCount);
 }

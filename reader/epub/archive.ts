@@ -1,4 +1,5 @@
-import { BlobWriter, configure, Reader, ZipReader } from '@zip.js/zip.js/lib/zip-core-native.js';
+// This entry point has no codec of its own, and uses the engine's DecompressionStream.
+import { BlobWriter, configure, Reader, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import { readFileRange } from '../page/bridge';
 

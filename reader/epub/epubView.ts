@@ -4,6 +4,7 @@ import { openPublication, readDocument } from './publication';
 import { resolveHref } from './resolveHref';
 import { findLastLeadingIndex } from '../anchoring/binarySearch';
 import { createTextIndex, getOffset } from '../anchoring/textIndex';
+import { loadFonts } from '../page/appearance';
 import { sendMessage } from '../page/bridge';
 import type { DocumentView } from '../page/documentView';
 import { readFootnote } from '../page/footnotes';
@@ -25,7 +26,7 @@ export async function createEpubView(
     { fileSize }: FileSource,
     registry: SectionRegistry,
 ): Promise<DocumentView> {
-    const publication = await openPublication(fileSize);
+    const [publication] = await Promise.all([openPublication(fileSize), loadFonts()]);
     const { archive, spine, navigation } = publication;
     const { getChapter, mountChapter, extendWindow } = createChapterWindow(publication, registry);
 

@@ -44,6 +44,7 @@ export async function requestResource(resource: Resource): Promise<Uint8Array<Ar
         sendMessage({ type: 'resourceRequest', requestId, resource });
     });
     pendingRequests.delete(requestId);
+    if (base64 === null && resource.kind === 'fileRange') sendMessage({ type: 'failed' });
     if (base64 === null) throw new Error(`resource is unavailable: ${JSON.stringify(resource)}`);
     return decodeBase64(base64);
 }

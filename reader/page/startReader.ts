@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { applyAppearance, loadFonts } from './appearance';
+import { applyAppearance } from './appearance';
 import { connectToHost, sendMessage } from './bridge';
 import type { DocumentView } from './documentView';
 import { getElementTop, scrollToReadingLine } from './geometry';
@@ -24,7 +24,6 @@ export function startReader<Source extends DocumentSource>(createView: ViewFacto
         try {
             document.documentElement.lang = message.language ?? '';
             applyAppearance(message.appearance);
-            await loadFonts();
             const registry = createSectionRegistry(message.highlights);
             const view = await createView(message.source as Source, registry);
             await showInitialLocation(view, message);

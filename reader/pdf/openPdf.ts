@@ -5,17 +5,12 @@ import {
     type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { readFileRange, requestResource, sendMessage } from '../page/bridge';
-
-/** The bundle of worker.ts, which build.ts defines. */
-declare const PDF_WORKER_SOURCE: string;
+import { workerPort } from './workerPort';
+import { readFileRange, requestResource } from '../page/bridge';
 
 class HostRangeTransport extends PDFDataRangeTransport {
     override requestDataRange(start: number, end: number): void {
-        readFileRange(start, end).then(
-            (bytes) => this.onDataRange(start, bytes),
-            () => sendMessage({ type: 'failed' }),
-        );
+        void readFileRange(start, end).then((bytes) => this.onDataRange(start, bytes));
     }
 }
 
@@ -28,8 +23,7 @@ class HostBinaryDataFactory {
 
 /** Opens the app's file, reading only the byte ranges that the shown pages need. */
 export function openPdf(fileSize: number): Promise<PDFDocumentProxy> {
-    const workerScript = new Blob([PDF_WORKER_SOURCE], { type: 'text/javascript' });
-    GlobalWorkerOptions.workerPort = new Worker(URL.createObjectURL(workerScript));
+    GlobalWorkerOptions.workerPort = workerPort;
     return getDocument({
         range: new HostRangeTransport(fileSize, null),
         disableAutoFetch: true,

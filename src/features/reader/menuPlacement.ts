@@ -1,6 +1,5 @@
 import type { MenuTarget } from '@reader/protocol/pageMessages';
 
-export const TOP_BAR_HEIGHT = 60;
 export const MENU_HEIGHT = 56;
 const MAX_MENU_WIDTH = 360;
 const MIN_EDGE_GAP = 2;

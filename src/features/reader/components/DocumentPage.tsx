@@ -6,15 +6,16 @@ import { Linking, StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { ErrorView } from '@/components/ErrorView';
 import { showErrorToast } from '@/components/toast';
+import { useItemContent } from '@/hooks/useItemContent';
 import { useAdapters } from '@/platform/AdaptersContext';
 import type { Item } from '@/services/api/types';
 import { getItemTitle } from '@/utils/itemLabels';
-import { loadPageHtml } from '@reader/pageHtml';
+import { loadPageHtml } from '@reader/pageBundles';
 
 import { getReaderFormat } from '../documentSource';
 import { usePageMessage } from '../hooks/usePageMessage';
-import { TOP_BAR_HEIGHT } from '../menuPlacement';
 import type { ReaderChannel } from '../readerChannel';
+import { TOP_BAR_HEIGHT } from '../readerLayout';
 import { ContentStatusView } from './ContentStatusView';
 
 /** The reader page of `item`, covered by a placeholder until its document is open. */
@@ -23,6 +24,7 @@ export const DocumentPage: FC<{ channel: ReaderChannel; item: Item }> = ({ chann
     const { PageView } = useAdapters().readerHost;
     const { attachPage, receiveMessage } = channel;
     const [status, setStatus] = useState<'loading' | 'opened' | 'failed'>('loading');
+    const content = useItemContent(item);
     const format = getReaderFormat(item);
     const html = useQuery({
         queryKey: ['readerPageHtml', format],
@@ -42,7 +44,8 @@ export const DocumentPage: FC<{ channel: ReaderChannel; item: Item }> = ({ chann
             <ErrorView
                 title={t('reader.states.unreadableTitle')}
                 message={t('reader.states.unreadableMessage')}
-                onRetry={() => setStatus('loading')}
+                // The download can be removed while it is open, so it is fetched again first.
+                onRetry={() => content.refetch().then(() => setStatus('loading'))}
             />
         );
     }
@@ -53,7 +56,9 @@ export const DocumentPage: FC<{ channel: ReaderChannel; item: Item }> = ({ chann
                     ref={attachPage}
                     html={html.data}
                     title={getItemTitle(item)}
-                    hasEmbeds={format === 'article'}
+                    hasEmbeds={
+                        item.type === 'video' || /<iframe/.test(content.data?.contentHtml ?? '')
+                    }
                     onMessage={receiveMessage}
                 />
             )}

@@ -6,7 +6,8 @@ import { Box } from '@/components/Box';
 import { BOTTOM_BAR_HEIGHT, SHADOWS } from '@/theme/theme';
 import type { MenuTarget } from '@reader/protocol/pageMessages';
 
-import { getMenuPlacement, MENU_HEIGHT, TOP_BAR_HEIGHT } from '../menuPlacement';
+import { getMenuPlacement, MENU_HEIGHT } from '../menuPlacement';
+import { TOP_BAR_HEIGHT } from '../readerLayout';
 
 const ARROW_SIZE = 10;
 

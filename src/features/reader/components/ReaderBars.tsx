@@ -6,18 +6,18 @@ import { BOTTOM_BAR_HEIGHT } from '@/theme/theme';
 
 import { describeProgress } from '../describeProgress';
 import { hasPlayer } from '../documentSource';
-import { useBarVisibility } from '../hooks/useBarVisibility';
-import { useLastPageMessage } from '../hooks/usePageMessage';
 import { useSpeech } from '../hooks/useSpeech';
-import { TOP_BAR_HEIGHT } from '../menuPlacement';
 import type { ReaderChannel } from '../readerChannel';
 import type { ReaderDocument } from '../readerDocument';
+import { TOP_BAR_HEIGHT } from '../readerLayout';
 import { ReaderNotice } from './ReaderNotice';
 import { type ReaderSheetName, ReaderSheets } from './ReaderSheets';
 import { ReaderToolbar } from './ReaderToolbar';
 import { ReaderTopBar } from './ReaderTopBar';
 import { SlidingBar } from './SlidingBar';
 import { SpeechPlayerBar } from './SpeechPlayerBar';
+import { useBarVisibility } from '../hooks/useBarVisibility';
+import { useLastPageMessage } from '../hooks/usePageMessage';
 
 const PROGRESS_LINE_HEIGHT = 2;
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOTTOM_BAR_HEIGHT, useAppTheme } from '@/theme/theme';
 import type { PageAppearance } from '@reader/protocol/hostMessages';
 
-import { TOP_BAR_HEIGHT } from '../menuPlacement';
+import { TOP_BAR_HEIGHT } from '../readerLayout';
 import { useFontSize, useReaderPreferences } from '../stores/readerPreferences';
 
 export function usePageAppearance(): PageAppearance {

@@ -1,6 +1,6 @@
 import { useDownloadManager } from '@/hooks/useDownloadManager';
 import { useAdapters } from '@/platform/AdaptersContext';
-import { loadPdfAsset } from '@reader/pageHtml';
+import { loadPdfAsset } from '@reader/pageBundles';
 import type { Resource } from '@reader/protocol/pageMessages';
 
 import type { ReaderChannel } from '../readerChannel';

@@ -1,10 +1,8 @@
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { MissingRecordView } from '@/components/MissingRecordView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { StatusView } from '@/components/StatusView';
 import { TopAppBar } from '@/components/TopAppBar';
 import { useItem } from '@/hooks/useItem';
 import { useRouteParams } from '@/navigation/useRouteParams';
@@ -14,10 +12,8 @@ import { ReaderSkeleton } from '../components/ReaderSkeleton';
 import { ReaderThemeProvider } from '../components/ReaderThemeProvider';
 
 export const ReaderScreen: FC = () => {
-    const { t } = useTranslation();
     const params = useRouteParams<'Reader'>();
-    // A link that two devices saved is merged into the first copy while it is being fetched.
-    const itemQuery = useItem(useItem(params.itemId).data?.mergedIntoId ?? params.itemId);
+    const itemQuery = useItem(params.itemId);
 
     return (
         <ReaderThemeProvider>
@@ -32,14 +28,7 @@ export const ReaderScreen: FC = () => {
                     <>
                         <TopAppBar />
                         <QueryView query={itemQuery} skeleton={<ReaderSkeleton />}>
-                            {() => (
-                                <StatusView
-                                    icon={FileQuestionMark}
-                                    tone="neutral"
-                                    title={t('library.detail.missingTitle')}
-                                    message={t('library.detail.missingMessage')}
-                                />
-                            )}
+                            {() => <MissingRecordView kind="item" />}
                         </QueryView>
                     </>
                 )}
