@@ -176,6 +176,6 @@ describe('Topics', () => {
 
         await user.press(retryButton);
 
-        expect(await screen.findByText('Topics need more to go on')).toBeOnTheScreen();
+        expect(await screen.findByText('Too early for topics')).toBeOnTheScreen();
     });
 });
