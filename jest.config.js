@@ -22,7 +22,7 @@ const unitProject = {
     displayName: 'unit',
     testMatch: ['**/*.test.ts'],
     setupFiles: ['<rootDir>/tests/setupProperties.ts'],
-    transformIgnorePatterns: ['/node_modules/(?!approx-string-match)'],
+    transformIgnorePatterns: ['/node_modules/(?!linkedom|approx-string-match)'],
 };
 
 // *.test.tsx: screens, hooks and native adapters, once for each platform.

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { readData } from '@/services/api/client';
 
 import { openNewAccount, openTab, pressButton } from '../support/app';
-import { openScan, swipeLines } from '../support/scan';
+import { openScan, swipeLines, takePhoto } from '../support/scan';
 
 test.use({ permissions: ['camera'] });
 
@@ -13,7 +13,7 @@ test('a swipe across scanned lines becomes a highlight in the next day’s revie
 }) => {
     const { api } = await openNewAccount(page, 'empty');
     await openScan(page);
-    await pressButton(page, 'Take photo');
+    await takePhoto(page);
     await swipeLines(page, 3, 4);
     await pressButton(page, 'Choose a book');
     await page.getByLabel('Search, or type a new title').fill('Walden');

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openNewAccount, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { PRODUCTION_WEB_URL } from '../support/environment';
-import { openScan, swipeLines } from '../support/scan';
+import { openScan, swipeLines, takePhoto } from '../support/scan';
 
 test('scan', async ({ page, context }) => {
     await context.grantPermissions(['camera']);
@@ -12,7 +12,7 @@ test('scan', async ({ page, context }) => {
     await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
     await captureScreen(page, 'scan-camera');
 
-    await pressButton(page, 'Take photo');
+    await takePhoto(page);
     await swipeLines(page, 0, 4);
     await pressButton(page, 'Choose a book');
     await page.getByLabel('Search, or type a new title').fill('Wal');
@@ -31,7 +31,7 @@ for (const result of ['empty', 'failed']) {
         await openNewAccount(page, 'empty');
         await page.evaluate((value) => localStorage.setItem('fakeScanResult', value), result);
         await openScan(page);
-        await pressButton(page, 'Take photo');
+        await takePhoto(page);
         await expect(page.getByRole('button', { name: 'Retake' })).toBeVisible();
         await captureScreen(page, `scan-${result}`);
     });

@@ -15,3 +15,11 @@ export async function swipeLines(page: Page, startIndex: number, endIndex: numbe
     await page.mouse.move(box.x + box.width - 10, box.y + box.height / 2, { steps: 8 });
     await page.mouse.up();
 }
+
+export async function takePhoto(page: Page) {
+    // In a browser, expo-camera reports that it is ready before the first frame has arrived.
+    await page.waitForFunction(
+        () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+    );
+    await pressButton(page, 'Take photo');
+}
