@@ -1,0 +1,20 @@
+import { createInstance } from 'i18next';
+
+import translation from './en.json';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof translation };
+    }
+}
+
+const i18next = createInstance();
+void i18next.init({
+    lng: 'en',
+    resources: { en: { translation } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+});
+
+/** For the popup and options page. Scripts that run in web pages import en.json to stay small. */
+export const { t } = i18next;
