@@ -62,9 +62,21 @@ it('keeps unsynced changes when the server has ended the session', async () => {
     expect((await countPendingChanges(getStore().database)).unsentCount).toBeGreaterThan(0);
 });
 
+it('keeps its open database when it is remounted', async () => {
+    const adapters = await relaunchSignedInApp();
+    const store = getStore();
+    screen.unmount();
+
+    render(<App adapters={adapters} />);
+    await screen.findByRole('tab', { name: 'Library' });
+
+    expect(getStore()).toBe(store);
+});
+
 it('offers Retry when the database cannot be opened', async () => {
     const adapters = createTestAdapters();
     await startSession(adapters, session);
+    useSessionStore.setState({ services: null });
     jest.spyOn(adapters.sqlite, 'openConnection').mockRejectedValue(new Error('Disk I/O error'));
 
     render(<App adapters={adapters} />);

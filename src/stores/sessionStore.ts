@@ -22,6 +22,9 @@ export const useSessionStore = create<SessionState>(() => ({ services: null, exp
 
 /** Opens the cached session, if there is one, without contacting the server. */
 export async function restoreSession(adapters: Adapters): Promise<void> {
+    // Android remounts the app when it recreates its activity, while the database stays open.
+    if (useSessionStore.getState().services) return;
+
     // The iOS keychain outlives an uninstall, so a token alone is not a session.
     const cachedUser = await AsyncStorage.getItem(CACHED_USER_KEY);
     const sessionToken = await adapters.tokenStorage.readToken();
