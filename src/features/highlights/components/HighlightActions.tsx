@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -9,10 +8,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { copyTextWithToast } from '@/components/copyText';
 import { FavoriteButton } from '@/components/FavoriteButton';
 import { IconButton } from '@/components/IconButton';
 import { type MenuAction, MenuSheet } from '@/components/MenuSheet';
-import { showToast } from '@/components/toast';
 import { ShareHighlightSheet } from '@/features/sharing/components/ShareHighlightSheet';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useOpenHighlightSource } from '@/hooks/useOpenHighlightSource';
@@ -26,10 +25,6 @@ export const HighlightActions: FC<{ highlight: SourcedHighlight }> = ({ highligh
     const deleteHighlight = useDeleteRecord('highlight');
     const [openSheet, setOpenSheet] = useState<'menu' | 'share' | null>(null);
 
-    const handleCopy = async (): Promise<void> => {
-        const isCopied = await setStringAsync(highlight.text);
-        if (isCopied) showToast({ message: t('highlights.copied'), icon: Copy });
-    };
     const handleDelete = (): void => {
         deleteHighlight(highlight.id, t('highlights.deleted'));
         navigation.goBack();
@@ -42,7 +37,11 @@ export const HighlightActions: FC<{ highlight: SourcedHighlight }> = ({ highligh
     };
     const actions: MenuAction[] = [
         { icon: Share, label: t('highlights.share'), onPress: () => setOpenSheet('share') },
-        { icon: Copy, label: t('highlights.copy'), onPress: handleCopy },
+        {
+            icon: Copy,
+            label: t('highlights.copy'),
+            onPress: () => copyTextWithToast(highlight.text),
+        },
         ...(highlight.hasContent ? [passageAction] : []),
         {
             icon: Highlighter,

@@ -1,26 +1,18 @@
-import { setStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Box } from '@/components/Box';
+import { copyTextWithToast } from '@/components/copyText';
 import { FeaturedPanel } from '@/components/FeaturedPanel';
 import { Text } from '@/components/Text';
-import { showErrorToast, showToast } from '@/components/toast';
 
 import { splitAddress } from '../splitAddress';
 
 export const AddressPanel: FC<{ address: string }> = ({ address }) => {
     const { t } = useTranslation();
     const { localPart, domainPart } = splitAddress(address);
-
-    const handleCopy = async (): Promise<void> => {
-        const isCopied = await setStringAsync(address);
-        if (isCopied) showToast({ message: t('newsletters.address.copied'), icon: Check });
-        else showErrorToast(t('newsletters.address.copyFailed'));
-    };
 
     return (
         <FeaturedPanel gap="l">
@@ -45,7 +37,7 @@ export const AddressPanel: FC<{ address: string }> = ({ address }) => {
                 variant="brand"
                 icon={Copy}
                 label={t('newsletters.address.copy')}
-                onPress={handleCopy}
+                onPress={() => copyTextWithToast(address, t('newsletters.address.copied'))}
             />
         </FeaturedPanel>
     );

@@ -1,13 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { copyTextWithToast } from '@/components/copyText';
 import type { LucideIcon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { showToast } from '@/components/toast';
 
 interface AddressRowProps {
     icon: LucideIcon;
@@ -17,10 +15,6 @@ interface AddressRowProps {
 
 export const AddressRow: FC<AddressRowProps> = ({ icon, label, url }) => {
     const { t } = useTranslation();
-    const handleCopy = async (): Promise<void> => {
-        const isCopied = await setStringAsync(url);
-        if (isCopied) showToast({ message: t('tokens.connect.copied'), icon: Check });
-    };
     return (
         <ListRow
             icon={icon}
@@ -32,7 +26,7 @@ export const AddressRow: FC<AddressRowProps> = ({ icon, label, url }) => {
                     iconSize={18}
                     color="onSurfaceMuted"
                     label={t('tokens.connect.copy', { label })}
-                    onPress={handleCopy}
+                    onPress={() => copyTextWithToast(url, t('tokens.connect.copied'))}
                 />
             }
         />

@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { copyText } from '@/components/copyText';
 import { FeaturedPanel } from '@/components/FeaturedPanel';
 import { Text } from '@/components/Text';
 import type { Schemas } from '@/services/api/types';
@@ -17,7 +17,7 @@ interface TokenSecretProps {
 export const TokenSecret: FC<TokenSecretProps> = ({ token, onDone }) => {
     const { t } = useTranslation();
     const [isCopied, setIsCopied] = useState(false);
-    const handleCopy = async (): Promise<void> => setIsCopied(await setStringAsync(token.secret));
+    const handleCopy = async (): Promise<void> => setIsCopied(await copyText(token.secret));
     return (
         <>
             <Text color="onSurfaceVariant">{t('tokens.secret.message')}</Text>
