@@ -13,7 +13,8 @@ export function formatShortDate(date: Date): string {
 
 /** Formats a `time` such as "08:00" in the device's 12-hour or 24-hour style. */
 export function formatClockTime(time: string): string {
-    return new Date(`2000-01-01T${time}:00`).toLocaleTimeString(undefined, {
+    return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(undefined, {
+        timeZone: 'UTC',
         hour: 'numeric',
         minute: '2-digit',
     });
