@@ -28,7 +28,8 @@ export const ToggleSwitch: FC<ToggleSwitchProps> = ({ label, isOn, onChange }) =
             padding={Platform.OS === 'ios' ? 'none' : 'xs'}
         >
             <Switch
-                aria-label={label}
+                // The native switch ignores `aria-label`.
+                accessibilityLabel={label}
                 value={isOn}
                 onValueChange={handleChange}
                 hitSlop={12}

@@ -67,7 +67,7 @@ export const CaptureView: FC<CaptureViewProps> = ({ textRecognizer, onRecognize,
                 style={{ marginBottom }}
             >
                 {capture.isPending ? (
-                    <ActivityIndicator size="large" aria-label={t('scan.recognizing')} />
+                    <ActivityIndicator size="large" accessibilityLabel={t('scan.recognizing')} />
                 ) : (
                     <PressableBox
                         aria-label={t('scan.capture')}
