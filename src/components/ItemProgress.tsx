@@ -4,6 +4,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatPercent } from '@/i18n/formatNumber';
 import type { ItemSummary } from '@/services/database/itemRepository';
 import { formatRemainingTime } from '@/utils/itemLabels';
 
@@ -31,7 +32,7 @@ export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
                 <Row gap="s">
                     <ProgressLine fraction={item.progress} width={barWidth} />
                     <Text variant="labelSmall" color="onSurfaceMuted">
-                        {t('library.percent', { percent: Math.round(item.progress * 100) })}
+                        {formatPercent(item.progress)}
                         {totalTime && ` · ${totalTime}`}
                     </Text>
                 </Row>

@@ -1,7 +1,8 @@
-import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+
+import { getDayEnd } from '@/utils/localDay';
 
 /** Returns the start of the local day. It changes at midnight and on return to the foreground. */
 export function useToday(): Date {
@@ -9,8 +10,7 @@ export function useToday(): Date {
 
     useEffect(() => {
         const checkDate = (): void => setCheckedAt(new Date());
-        const midnight = startOfDay(addDays(checkedAt, 1));
-        const timer = setTimeout(checkDate, midnight.getTime() - Date.now());
+        const timer = setTimeout(checkDate, getDayEnd(checkedAt).getTime() - Date.now());
         const subscription = AppState.addEventListener('change', checkDate);
         return () => {
             clearTimeout(timer);

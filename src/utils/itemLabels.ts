@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { formatDuration } from '@/i18n/formatDuration';
 import type { Item } from '@/services/api/types';
 
 const WORDS_PER_MINUTE = 238;
@@ -34,8 +35,5 @@ export function formatRemainingTime(
     const totalMinutes = (item.durationSeconds ?? 0) / 60 || item.wordCount / WORDS_PER_MINUTE;
     if (totalMinutes === 0) return null;
 
-    const minutes = Math.max(1, Math.round(totalMinutes * (1 - item.progress)));
-    return minutes < 60
-        ? t('library.minutes', { minutes })
-        : t('library.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+    return formatDuration(Math.max(1, Math.round(totalMinutes * (1 - item.progress))));
 }

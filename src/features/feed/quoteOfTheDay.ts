@@ -1,5 +1,5 @@
-import { formatLocalDate } from '@/features/review/localDay';
 import type { SqlExecutor } from '@/platform/sqlite';
+import { formatLocalDate } from '@/utils/localDay';
 
 import { type CandidateFilter, findLowestHashId } from './feedRepository';
 

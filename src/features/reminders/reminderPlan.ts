@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { getQueueForecast } from '@/features/review/forecast';
-import { formatLocalDate } from '@/features/review/localDay';
 import type { SqlExecutor } from '@/platform/sqlite';
 import type { User } from '@/services/api/types';
 import { getSyncState } from '@/services/database/syncStateRepository';
 import { getUser } from '@/services/database/userRepository';
+import { formatLocalDate } from '@/utils/localDay';
 
 const PLANNED_DAY_COUNT = 14;
 

@@ -21,14 +21,6 @@ export function listMonthWeeks(date: Date): Date[][] {
     return eachWeekOfInterval(month, getWeekOptions()).map(listWeekDates);
 }
 
-export function formatWeekday(date: Date, weekday: 'narrow' | 'short' | 'long'): string {
-    return date.toLocaleDateString('en', { weekday });
-}
-
-export function formatMonth(date: Date): string {
-    return date.toLocaleDateString('en', { month: 'long', year: 'numeric' });
-}
-
 function getWeekOptions(): { weekStartsOn: Day } {
     // Sunday is 1 in expo-localization and 0 in date-fns.
     const { firstWeekday } = getCalendars()[0];

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 
 import type { SqlExecutor } from '@/platform/sqlite';
 import { getUser } from '@/services/database/userRepository';
+import { getDayEnd } from '@/utils/localDay';
 
-import { getDayEnd } from './localDay';
 import { listDailyQueue, listEarliestDueTimes } from './repositories/queueRepository';
 
 export interface ForecastDay {

@@ -1,7 +1,7 @@
 import type { Grade } from '@/services/api/types';
 import type { RecordWriter } from '@/services/sync/recordStore';
+import { formatLocalDate } from '@/utils/localDay';
 
-import { formatLocalDate } from './localDay';
 import type { GradeEntry } from './repositories/reviewLogRepository';
 import { type Schedule, scheduleCard } from './scheduling';
 

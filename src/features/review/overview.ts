@@ -4,9 +4,9 @@ import {
     type SourcedHighlight,
 } from '@/services/database/highlightRepository';
 import { getUser } from '@/services/database/userRepository';
+import { getDayEnd } from '@/utils/localDay';
 
 import { type ForecastDay, getQueueForecast } from './forecast';
-import { getDayEnd } from './localDay';
 import { hasVisibleHighlights } from './repositories/cardRepository';
 import {
     listDailyQueue,

@@ -4,8 +4,7 @@ import { max } from 'date-fns/max';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Grade, ReviewCard } from '@/services/api/types';
-
-import { getDayEnd } from './localDay';
+import { getDayEnd } from '@/utils/localDay';
 
 export const GRADES = ['again', 'hard', 'good', 'easy'] as const satisfies Grade[];
 

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import type { Grade } from '@/services/api/types';
 import type { RecordStore } from '@/services/sync/recordStore';
+import { getDayEnd } from '@/utils/localDay';
 import { createItem, createTestStore } from '@tests/records';
 
-import { getDayEnd } from './localDay';
 import { createCard, finishDailyReview, getCard, getStreak } from './testing/cards';
 
 const BOOK_COUNT = 100;

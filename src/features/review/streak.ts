@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { formatLocalDate } from './localDay';
+import { formatLocalDate } from '@/utils/localDay';
 
 const FIRST_YEAR_MILESTONES = [3, 7, 14, 30, 50, 100, 200];
 const DAYS_IN_YEAR = 365;

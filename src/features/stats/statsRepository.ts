@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 
-import { formatLocalDate } from '@/features/review/localDay';
 import type { SqlExecutor } from '@/platform/sqlite';
 import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
 import { selectCount } from '@/services/database/rows';
+import { formatLocalDate } from '@/utils/localDay';
 
 export interface PeriodCounts {
     readItemCount: number;

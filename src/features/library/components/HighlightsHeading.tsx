@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { PressableBox } from '@/components/PressableBox';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatCount } from '@/i18n/formatNumber';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { OrderSheet } from './OrderSheet';
@@ -41,7 +42,7 @@ export const HighlightsHeading: FC<HighlightsHeadingProps> = ({
                     {t('library.kinds.highlights')}
                 </Text>
                 <Text variant="bodySmall" color="onSurfaceMuted">
-                    {highlightCount.toLocaleString()}
+                    {formatCount(highlightCount)}
                 </Text>
             </Row>
             {highlightCount > 1 && (

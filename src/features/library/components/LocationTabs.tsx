@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { PressableBox } from '@/components/PressableBox';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatCount } from '@/i18n/formatNumber';
 import { playHaptic } from '@/services/haptics';
 import { MIN_TOUCH_SIZE, useAppTheme } from '@/theme/theme';
 
@@ -53,7 +54,7 @@ export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, on
                             </Text>
                             {isSelected && itemCount ? (
                                 <Text variant="labelSmall" color="onSurfaceMuted">
-                                    {itemCount.toLocaleString()}
+                                    {formatCount(itemCount)}
                                 </Text>
                             ) : null}
                             {isSelected && (

@@ -11,6 +11,7 @@ import { ProgressLine } from '@/components/ProgressLine';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useOpenItem } from '@/hooks/useOpenItem';
+import { formatPercent } from '@/i18n/formatNumber';
 import { SHADOWS } from '@/theme/theme';
 import { formatRemainingTime, getItemTitle } from '@/utils/itemLabels';
 
@@ -60,7 +61,7 @@ export const ResumePanel: FC = () => {
                             <ProgressLine fraction={item.progress} isOnFeatured />
                         </Box>
                         <Text variant="labelSmall" color="onFeaturedMuted" flexShrink={1}>
-                            {t('library.percent', { percent: Math.round(item.progress * 100) })}
+                            {formatPercent(item.progress)}
                             {time && ` · ${t('library.timeLeft', { time })}`}
                         </Text>
                     </Row>

@@ -10,8 +10,7 @@ import { Icon, type LucideIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatLongDate } from '@/i18n/formatDate';
 import type { ColorName } from '@/theme/theme';
-
-import { formatLocalDate } from '../localDay';
+import { formatLocalDate } from '@/utils/localDay';
 
 /** A day is `untracked` if it is in the future or before the first review. */
 type DayStatus = 'reviewed' | 'reviewedToday' | 'pendingToday' | 'missed' | 'untracked';

@@ -12,12 +12,13 @@ import { Row } from '@/components/Row';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
+import { formatMonth } from '@/i18n/formatDate';
+import { formatLocalDate } from '@/utils/localDay';
 
-import { StreakDay } from './StreakDay';
 import { WeekdayInitials } from './WeekdayInitials';
-import { formatMonth, listMonthWeeks } from '../calendar';
+import { listMonthWeeks } from '../calendar';
+import { StreakDay } from './StreakDay';
 import { useStreak } from '../hooks/useStreak';
-import { formatLocalDate } from '../localDay';
 
 /** A panel with the reviewed days of one month, from the first review up to today. */
 export const StreakMonthCalendar: FC = () => {

@@ -3,10 +3,11 @@ import type { FC } from 'react';
 
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatWeekday } from '@/i18n/formatDate';
 import type { ColorName } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
 
-import { formatWeekday, listWeekDates } from '../calendar';
+import { listWeekDates } from '../calendar';
 
 interface WeekdayInitialsProps {
     today: Date;

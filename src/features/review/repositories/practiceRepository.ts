@@ -1,10 +1,10 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
 import { selectRecords } from '@/services/database/rows';
+import { formatLocalDate, getDayEnd } from '@/utils/localDay';
 
 import type { ReviewFlag } from './cardRepository';
 import { listDailyQueue } from './queueRepository';
-import { formatLocalDate, getDayEnd } from '../localDay';
 
 /** At most one field is set. Without one, the scope is the whole library. */
 export interface PracticeScope {

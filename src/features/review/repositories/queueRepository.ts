@@ -1,7 +1,6 @@
 /** Every query here reads a bounded range of the index reviewCardsByQueuePosition. */
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
-
-import { formatLocalDate, getDayEnd } from '../localDay';
+import { formatLocalDate, getDayEnd } from '@/utils/localDay';
 
 const GRADED_ON_DATE = `SELECT DISTINCT highlightId FROM reviewLogs
     WHERE localDate = ? AND isPractice = 0 AND deletedAt IS NULL`;

@@ -1,8 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import type { ReviewLog } from '@/services/api/types';
 import { selectRecords } from '@/services/database/rows';
-
-import { formatLocalDate } from '../localDay';
+import { formatLocalDate } from '@/utils/localDay';
 
 export type GradeEntry = Pick<ReviewLog, 'id' | 'highlightId' | 'grade' | 'reviewedAt'>;
 

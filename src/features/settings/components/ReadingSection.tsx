@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
-import { formatReadingTime } from '@/features/stats/formatReadingTime';
 import { useReadingSummaries } from '@/features/stats/hooks/useReadingSummaries';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useTags } from '@/hooks/useTags';
 import { useUser } from '@/hooks/useUser';
+import { formatDuration } from '@/i18n/formatDuration';
 
 import { countNewNewsletters } from '../newsletterCountRepository';
 
@@ -32,7 +32,7 @@ export const ReadingSection: FC = () => {
             <ListRow
                 icon={ChartNoAxesColumn}
                 label={t('settings.more.stats')}
-                value={weekMinutes ? formatReadingTime(weekMinutes) : ''}
+                value={weekMinutes ? formatDuration(weekMinutes) : ''}
                 onPress={() => navigation.navigate('Stats')}
             />
             <ListRow

@@ -9,6 +9,7 @@ import { Box } from '@/components/Box';
 import { MetricTile } from '@/components/MetricTile';
 import { Row } from '@/components/Row';
 import { useStreak } from '@/features/review/hooks/useStreak';
+import { formatCount } from '@/i18n/formatNumber';
 
 import type { ActivityCounts } from '../activityCounts';
 import type { Period } from '../periods';
@@ -31,13 +32,13 @@ export const ActivityTiles: FC<ActivityTilesProps> = ({ counts, period }) => {
             <Row gap="m">
                 <MetricTile
                     icon={BookOpenCheck}
-                    value={t('stats.tiles.value', { count: readItemCount })}
+                    value={formatCount(readItemCount)}
                     label={t('stats.tiles.itemsRead', { count: readItemCount })}
                     detail={describeOtherPeriod(counts[otherPeriod].readItemCount)}
                 />
                 <MetricTile
                     icon={Highlighter}
-                    value={t('stats.tiles.value', { count: highlightCount })}
+                    value={formatCount(highlightCount)}
                     label={t('stats.tiles.highlights', { count: highlightCount })}
                     detail={t('stats.tiles.inAll', { count: counts.totalHighlightCount })}
                 />
@@ -46,13 +47,13 @@ export const ActivityTiles: FC<ActivityTilesProps> = ({ counts, period }) => {
                 <MetricTile
                     icon={Flame}
                     isAccented={current > 0}
-                    value={t('stats.tiles.value', { count: current })}
+                    value={formatCount(current)}
                     label={t('stats.tiles.streak')}
                     detail={t('stats.tiles.longest', { count: longest })}
                 />
                 <MetricTile
                     icon={Layers}
-                    value={t('stats.tiles.value', { count: reviewCount })}
+                    value={formatCount(reviewCount)}
                     label={t('stats.tiles.cardsReviewed', { count: reviewCount })}
                     detail={describeOtherPeriod(counts[otherPeriod].reviewCount)}
                 />

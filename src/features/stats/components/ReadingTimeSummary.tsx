@@ -5,9 +5,9 @@ import { Box } from '@/components/Box';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatDuration, splitDuration } from '@/i18n/formatDuration';
 
 import { ReadingTrend } from './ReadingTrend';
-import { formatReadingTime, splitReadingTime } from '../formatReadingTime';
 import { PERIOD_DAY_COUNTS } from '../periods';
 import type { ReadingSummary } from '../readingSummary';
 
@@ -35,11 +35,11 @@ export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary })
                 <Row
                     accessible
                     role="group"
-                    aria-label={formatReadingTime(totalMinutes)}
+                    aria-label={formatDuration(totalMinutes)}
                     flexWrap="wrap"
                     columnGap="xs"
                 >
-                    {splitReadingTime(totalMinutes).map(({ value, unit }) => (
+                    {splitDuration(totalMinutes).map(({ value, unit }) => (
                         <Row key={unit} alignItems="baseline" gap="xs">
                             <Text
                                 variant="displayLarge"

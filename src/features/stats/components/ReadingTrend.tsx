@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatDuration } from '@/i18n/formatDuration';
 
-import { formatReadingTime } from '../formatReadingTime';
 import type { ReadingSummary } from '../readingSummary';
 
 const TREND_ICONS = { up: TrendingUp, down: TrendingDown, equal: Minus, none: null };
@@ -18,7 +18,7 @@ export const ReadingTrend: FC<{ summary: ReadingSummary }> = ({ summary }) => {
     const { t } = useTranslation();
     const trend = getTrend(summary);
     const icon = TREND_ICONS[trend];
-    const duration = formatReadingTime(Math.abs(summary.totalMinutes - summary.previousMinutes));
+    const duration = formatDuration(Math.abs(summary.totalMinutes - summary.previousMinutes));
     const period = t(`stats.thisPeriod.${summary.period}`);
     return (
         <Row gap="xs">

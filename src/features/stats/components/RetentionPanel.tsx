@@ -6,6 +6,7 @@ import { ProgressLine } from '@/components/ProgressLine';
 import { Row } from '@/components/Row';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
+import { formatPercent } from '@/i18n/formatNumber';
 
 import type { PeriodCounts } from '../statsRepository';
 
@@ -28,9 +29,7 @@ export const RetentionPanel: FC<{ counts: PeriodCounts }> = ({ counts }) => {
         <SurfacePanel gap="m">
             <Row justifyContent="space-between" flexWrap="wrap">
                 {header}
-                <Text variant="headline">
-                    {t('stats.retention.percent', { percent: Math.round(100 * fraction) })}
-                </Text>
+                <Text variant="headline">{formatPercent(fraction)}</Text>
             </Row>
             <ProgressLine fraction={fraction} />
             <Text variant="bodySmall" color="onSurfaceMuted">

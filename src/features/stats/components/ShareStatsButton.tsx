@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { ShareSheet } from '@/features/sharing/components/ShareSheet';
+import { formatDuration } from '@/i18n/formatDuration';
 
 import { ActivityTiles } from './ActivityTiles';
 import { ReadingTimeSummary } from './ReadingTimeSummary';
-import { formatReadingTime } from '../formatReadingTime';
 import { useActivityCounts } from '../hooks/useActivityCounts';
 import { useReadingSummaries } from '../hooks/useReadingSummaries';
 import type { Period } from '../periods';
@@ -24,7 +24,7 @@ export const ShareStatsButton: FC<{ period: Period }> = ({ period }) => {
     const heading = t(`stats.share.headings.${period}`);
     const text = t('stats.share.text', {
         heading,
-        duration: formatReadingTime(summary.totalMinutes),
+        duration: formatDuration(summary.totalMinutes),
         count: counts[period].reviewCount,
     });
     return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ColumnChart } from '@/components/ColumnChart';
 import { PanelHeader } from '@/components/PanelHeader';
 import { SurfacePanel } from '@/components/SurfacePanel';
+import { formatWeekday } from '@/i18n/formatDate';
 
-import { formatWeekday } from '../../calendar';
 import type { ForecastDay } from '../../forecast';
 
 export const ForecastPanel: FC<{ forecast: ForecastDay[] }> = ({ forecast }) => {
