@@ -11,6 +11,15 @@ export function formatShortDate(date: Date): string {
     return date.toLocaleDateString(LOCALE, { month: 'short', day: 'numeric', year });
 }
 
+export function formatWeekday(date: Date, weekday: 'narrow' | 'short' | 'long'): string {
+    return date.toLocaleDateString(LOCALE, { weekday });
+}
+
+/** "January 2027". */
+export function formatMonth(date: Date): string {
+    return date.toLocaleDateString(LOCALE, { month: 'long', year: 'numeric' });
+}
+
 /** Formats a `time` such as "08:00" in the device's 12-hour or 24-hour style. */
 export function formatClockTime(time: string): string {
     return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(undefined, {

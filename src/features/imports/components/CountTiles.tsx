@@ -5,18 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { MetricTile } from '@/components/MetricTile';
 import { Row } from '@/components/Row';
+import { formatCount } from '@/i18n/formatNumber';
 
 import type { ImportJob } from '../types';
 
 export const CountTiles: FC<{ job: ImportJob }> = ({ job }) => {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const { itemCount, noteOnlyItemCount, highlightCount, noteCount } = job.counts;
     const itemKind = job.summary.hasOnlyBooks ? 'books' : 'items';
     return (
         <Row gap="m">
             <MetricTile
                 icon={BookOpen}
-                value={itemCount.toLocaleString(i18n.language)}
+                value={formatCount(itemCount)}
                 label={t(`imports.tiles.${itemKind}`, { count: itemCount })}
                 detail={
                     noteOnlyItemCount > 0
@@ -26,7 +27,7 @@ export const CountTiles: FC<{ job: ImportJob }> = ({ job }) => {
             />
             <MetricTile
                 icon={Highlighter}
-                value={highlightCount.toLocaleString(i18n.language)}
+                value={formatCount(highlightCount)}
                 label={t('imports.tiles.highlights', { count: highlightCount })}
                 detail={noteCount > 0 ? t('imports.tiles.notes', { count: noteCount }) : undefined}
             />
