@@ -1,9 +1,9 @@
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '@/platform/AdaptersContext';
 import { hasErrorCode } from '@/services/api/errors';
+import { addForegroundListener } from '@/services/foreground';
 import { recordDeviceTimezone } from '@/services/sync/deviceTimezone';
 import { subscribeToLiveUpdates } from '@/services/sync/liveUpdates';
 import { getDeviceTimezone } from '@/services/timezone';
@@ -29,15 +29,13 @@ export function useAutomaticSync(): void {
         const networkSubscription = addNetworkStateListener(
             (state) => state.isConnected && requestSync(),
         );
-        const appSubscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') handleForeground();
-        });
+        const removeForegroundListener = addForegroundListener(handleForeground);
         handleForeground();
         return () => {
             removeStoreListener();
             disconnectLiveUpdates();
             networkSubscription.remove();
-            appSubscription.remove();
+            removeForegroundListener();
         };
     }, [connection, store, syncScheduler]);
 

@@ -1,11 +1,8 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { getMaxHighlightRowId } from '@/services/database/highlightRepository';
 import type { SourcedHighlight } from '@/services/database/highlightRepository';
 
-import {
-    getMaxHighlightRowId,
-    hasMultipleHighlights,
-    listHighlightsByRowId,
-} from './feedRepository';
+import { hasMultipleHighlights, listHighlightsByRowId } from './feedRepository';
 import { createPermutation } from './permutation';
 
 const MIN_PAGE_SIZE = 20;

@@ -4,14 +4,10 @@ import {
     type SourcedHighlight,
     VISIBLE_HIGHLIGHTS,
 } from '@/services/database/highlightRepository';
-import { selectCount, selectRecords } from '@/services/database/rows';
+import { selectRecords } from '@/services/database/rows';
 import { hashText } from '@/utils/hashText';
 
 const HASH_PRIME = 2 ** 31 - 1;
-
-export function getMaxHighlightRowId(executor: SqlExecutor): Promise<number> {
-    return selectCount(executor, 'SELECT max(rowid) FROM highlights');
-}
 
 export async function hasMultipleHighlights(executor: SqlExecutor): Promise<boolean> {
     const rows = await executor.selectRows(`SELECT 1 FROM ${VISIBLE_HIGHLIGHTS} LIMIT 2`);

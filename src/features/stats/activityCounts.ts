@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { countVisibleHighlights } from '@/services/database/highlightRepository';
 
 import { getPeriodStart, type Period } from './periods';
-import { countActivitySince, countVisibleHighlights, type PeriodCounts } from './statsRepository';
+import { countActivitySince, type PeriodCounts } from './statsRepository';
 
 export interface ActivityCounts extends Record<Period, PeriodCounts> {
     totalHighlightCount: number;

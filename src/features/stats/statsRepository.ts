@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 
 import type { SqlExecutor } from '@/platform/sqlite';
 import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
-import { selectCount } from '@/services/database/rows';
 import { formatLocalDate } from '@/utils/localDay';
 
 export interface PeriodCounts {
@@ -32,10 +31,6 @@ export async function countActivitySince(
         [startTime, startTime, formatLocalDate(startDate)],
     );
     return counts as PeriodCounts;
-}
-
-export function countVisibleHighlights(executor: SqlExecutor): Promise<number> {
-    return selectCount(executor, `SELECT count(*) FROM ${VISIBLE_HIGHLIGHTS}`);
 }
 
 /** Returns the seconds read on each of the `dayCount` local days that end on `today`. */

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import type { Highlight } from '@/services/api/types';
 
-import { selectRecords } from './rows';
+import { selectRecords, selectCount } from './rows';
 
 /** A highlight with the fields of its item that a card shows. */
 export interface SourcedHighlight extends Highlight {
@@ -41,4 +41,12 @@ export function listItemHighlights(executor: SqlExecutor, itemId: string): Promi
         'SELECT * FROM highlights WHERE itemId = ? AND deletedAt IS NULL ORDER BY sortOrder, createdAt',
         [itemId],
     );
+}
+
+export function countVisibleHighlights(executor: SqlExecutor): Promise<number> {
+    return selectCount(executor, `SELECT count(*) FROM ${VISIBLE_HIGHLIGHTS}`);
+}
+
+export function getMaxHighlightRowId(executor: SqlExecutor): Promise<number> {
+    return selectCount(executor, 'SELECT max(rowid) FROM highlights');
 }

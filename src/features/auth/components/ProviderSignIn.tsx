@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
 import { FieldError } from '@/components/FieldError';
+import { LabeledDivider } from '@/components/LabeledDivider';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { useConfiguration } from '@/hooks/useConfiguration';
 import { useAdapters } from '@/platform/AdaptersContext';
 
@@ -23,13 +23,7 @@ export const ProviderSignIn: FC = () => {
 
     return (
         <Box gap="m">
-            <Row gap="m">
-                <Box flex={1} height={1} backgroundColor="outlineVariant" />
-                <Text variant="labelSmall" color="onSurfaceMuted">
-                    {t('auth.providers.divider')}
-                </Text>
-                <Box flex={1} height={1} backgroundColor="outlineVariant" />
-            </Row>
+            <LabeledDivider label={t('auth.providers.divider')} />
             <Row gap="m">
                 {providers.map((provider) => (
                     <ProviderButton

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
+import { addForegroundListener } from '@/services/foreground';
 import { retryRejectedChanges } from '@/services/sync/rejectedChanges';
 
 import { useCheckout } from './useCheckout';
@@ -23,10 +23,7 @@ export function useSubscriptionRenewal(): void {
     useEffect(() => {
         if (!isOnline) return undefined;
         startCheckout({ action: 'restore' });
-        const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') startCheckout({ action: 'restore' });
-        });
-        return () => subscription.remove();
+        return addForegroundListener(() => startCheckout({ action: 'restore' }));
     }, [isOnline, startCheckout]);
 
     useEffect(() => {

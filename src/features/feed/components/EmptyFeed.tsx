@@ -7,17 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { FirstSyncGate } from '@/components/FirstSyncGate';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StatusView } from '@/components/StatusView';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { useOpenImport } from '@/hooks/useOpenImport';
 
 export const EmptyFeed: FC = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const runIfEntitled = useEntitlementGuard();
+    const openImport = useOpenImport();
     const actions = [
         {
             label: t('feed.empty.import'),
             icon: Download,
-            onPress: () => runIfEntitled(() => navigation.navigate('Import')),
+            onPress: openImport,
         },
         {
             label: t('feed.empty.library'),

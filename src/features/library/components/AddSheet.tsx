@@ -6,11 +6,10 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
 import { InlineBanner } from '@/components/InlineBanner';
+import { LabeledDivider } from '@/components/LabeledDivider';
 import { ModalSheet } from '@/components/ModalSheet';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AddOption } from './AddOption';
@@ -50,13 +49,7 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
                 />
             )}
             <LinkForm initialText={draftLink} onChange={setDraftLink} onSubmit={handleSubmit} />
-            <Row gap="m" paddingVertical="xs">
-                <Box flex={1} height={1} backgroundColor="outlineVariant" />
-                <Text variant="labelSmall" color="onSurfaceMuted">
-                    {t('library.add.or')}
-                </Text>
-                <Box flex={1} height={1} backgroundColor="outlineVariant" />
-            </Row>
+            <LabeledDivider label={t('library.add.or')} paddingVertical="xs" />
             <Row gap="m" alignItems="stretch">
                 <AddOption
                     layout="tile"

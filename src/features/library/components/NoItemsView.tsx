@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
@@ -10,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ITEM_TYPE_ICONS } from '@/components/itemTypeIcons';
 import { StatusView } from '@/components/StatusView';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { useOpenImport } from '@/hooks/useOpenImport';
 
 import { EmptyLibraryIllustration } from './EmptyLibraryIllustration';
 import { useIsLibraryEmpty } from '../hooks/useLibraryQueries';
@@ -21,14 +20,12 @@ const TAB_ICONS = { inbox: Inbox, later: Clock, archive: Archive, favorites: Hea
 /** Says why the list has no rows: the library, the tab or the type filter is empty. */
 export const NoItemsView: FC<{ onAdd: () => void }> = ({ onAdd }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const runIfEntitled = useEntitlementGuard();
+    const openImport = useOpenImport();
     const isLibraryEmpty = useIsLibraryEmpty();
     const { tab, type } = useFilterStore();
 
     if (isLibraryEmpty === undefined) return null;
     if (isLibraryEmpty) {
-        const handleImport = (): void => runIfEntitled(() => navigation.navigate('Import'));
         return (
             <StatusView
                 illustration={<EmptyLibraryIllustration />}
@@ -36,7 +33,7 @@ export const NoItemsView: FC<{ onAdd: () => void }> = ({ onAdd }) => {
                 message={t('library.empty.message')}
                 actions={[
                     { label: t('library.empty.add'), icon: Plus, onPress: onAdd },
-                    { label: t('library.empty.import'), icon: Download, onPress: handleImport },
+                    { label: t('library.empty.import'), icon: Download, onPress: openImport },
                 ]}
             />
         );

@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { addForegroundListener } from '@/services/foreground';
 
 /** Returns how many times the app has returned to the foreground since the caller mounted. */
 export function useForegroundCount(): number {
     const [foregroundCount, setForegroundCount] = useState(0);
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') setForegroundCount((count) => count + 1);
-        });
-        return () => subscription.remove();
-    }, []);
+    useEffect(() => addForegroundListener(() => setForegroundCount((count) => count + 1)), []);
     return foregroundCount;
 }

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getMaxHighlightRowId } from '@/features/feed/feedRepository';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useServices } from '@/hooks/useServices';
 import { useHasCompletedFirstSync } from '@/hooks/useSyncStatus';
 import { useUser } from '@/hooks/useUser';
+import { getMaxHighlightRowId } from '@/services/database/highlightRepository';
 
 import { useNotificationPermission } from './useNotificationPermission';
 

@@ -24,7 +24,7 @@ interface BookPickerProps {
 /** The content of the sheet that finds an existing book or names a new one. */
 export const BookPicker: FC<BookPickerProps> = ({ onChoose, onClose }) => {
     const { t } = useTranslation();
-    const requireEntitlement = useEntitlementGuard();
+    const runIfEntitled = useEntitlementGuard();
     const [query, setQuery] = useState('');
     const [author, setAuthor] = useState('');
     const title = query.trim();
@@ -36,7 +36,7 @@ export const BookPicker: FC<BookPickerProps> = ({ onChoose, onClose }) => {
     };
     const handleAdd = (): void => {
         onClose();
-        requireEntitlement(() => onChoose({ title, author: author.trim() }));
+        runIfEntitled(() => onChoose({ title, author: author.trim() }));
     };
 
     return (

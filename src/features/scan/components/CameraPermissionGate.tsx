@@ -4,9 +4,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type FC, type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { addForegroundListener } from '@/services/foreground';
 
 import { ScanStatus } from './ScanStatus';
 
@@ -17,10 +18,7 @@ export const CameraPermissionGate: FC<PropsWithChildren> = ({ children }) => {
     const [permission, requestPermission, refreshPermission] = useCameraPermissions();
 
     // The user may grant the permission in the system settings and return.
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', () => void refreshPermission());
-        return () => subscription.remove();
-    }, [refreshPermission]);
+    useEffect(() => addForegroundListener(refreshPermission), [refreshPermission]);
 
     if (!permission) return <Screen />;
     if (permission.granted) return children;

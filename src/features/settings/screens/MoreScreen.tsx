@@ -12,7 +12,7 @@ import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { TrialPanel } from '@/features/billing/components/TrialPanel';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { useOpenImport } from '@/hooks/useOpenImport';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useUser } from '@/hooks/useUser';
 
@@ -24,7 +24,7 @@ import { ThemeRow } from '../components/ThemeRow';
 export const MoreScreen: FC = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const runIfEntitled = useEntitlementGuard();
+    const openImport = useOpenImport();
     const { email } = useUser();
     const { rejectedCount } = useSyncStatus();
     return (
@@ -43,7 +43,7 @@ export const MoreScreen: FC = () => {
                         icon={Download}
                         label={t('settings.more.import')}
                         subtitle={t('settings.more.importSources')}
-                        onPress={() => runIfEntitled(() => navigation.navigate('Import'))}
+                        onPress={openImport}
                     />
                     <ListRow
                         icon={Upload}

@@ -9,7 +9,7 @@ import { FirstSyncGate } from '@/components/FirstSyncGate';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { StatusView } from '@/components/StatusView';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { useOpenImport } from '@/hooks/useOpenImport';
 
 import { DailyReviewPanel } from './DailyReviewPanel';
 import { FinishedQueueView } from './FinishedQueueView';
@@ -21,10 +21,9 @@ import { CardStackIllustration } from '../CardStackIllustration';
 export const OverviewPanels: FC<{ overview: ReviewOverview }> = ({ overview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const runIfEntitled = useEntitlementGuard();
+    const openImport = useOpenImport();
 
     if (!overview.hasHighlights) {
-        const handleImport = (): void => runIfEntitled(() => navigation.navigate('Import'));
         return (
             <FirstSyncGate>
                 <StatusView
@@ -32,7 +31,7 @@ export const OverviewPanels: FC<{ overview: ReviewOverview }> = ({ overview }) =
                     title={t('review.home.emptyTitle')}
                     message={t('review.home.emptyMessage')}
                     actions={[
-                        { label: t('review.home.import'), icon: Download, onPress: handleImport },
+                        { label: t('review.home.import'), icon: Download, onPress: openImport },
                     ]}
                 />
             </FirstSyncGate>
