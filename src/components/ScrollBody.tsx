@@ -1,5 +1,5 @@
 import type { FC, PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { type Theme, useAppTheme } from '@/theme/theme';
@@ -12,9 +12,16 @@ interface ScrollBodyProps extends PropsWithChildren {
 export const ScrollBody: FC<ScrollBodyProps> = ({ gap = 'm', children }) => {
     const { spacing } = useAppTheme();
     const paddingBottom = useBottomPadding();
+    // Android scrolls to the focused field when the ScrollView shrinks, and iOS when it adjusts
+    // the insets.
     return (
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <KeyboardAvoidingView
+            enabled={Platform.OS === 'android'}
+            behavior="padding"
+            style={{ flex: 1 }}
+        >
             <ScrollView
+                automaticallyAdjustKeyboardInsets
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{
                     flexGrow: 1,

@@ -11,6 +11,7 @@ import { SHADOWS, useAppTheme } from '@/theme/theme';
 
 import { Box } from './Box';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './openSheetStore';
 import { Row } from './Row';
 import { SheetContext } from './SheetContext';
 import { Text } from './Text';
@@ -18,6 +19,8 @@ import { hideToast } from './toast';
 
 const OPEN_ANIMATION = { duration: 280 };
 export const CLOSE_DURATION_MS = 220;
+// Above the 10 points at which iOS starts to scroll a picker or a multiline field in the sheet.
+const DRAG_ACTIVATION_DISTANCE = 14;
 
 export interface SheetSurfaceProps extends PropsWithChildren {
     isOpen: boolean;
@@ -47,12 +50,14 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
     }));
 
     useBackButton(isOpen, onClose);
+    useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
     useEffect(() => {
+        // The keyboard of a field on the screen would cover an opening sheet.
+        Keyboard.dismiss();
         if (isOpen) {
             hideToast();
             sheetRef.current?.expand();
         } else {
-            Keyboard.dismiss();
             sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
         }
     }, [isOpen]);
@@ -85,7 +90,7 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
                 topInset={insets.top + spacing.l}
                 enablePanDownToClose
                 overDragResistanceFactor={0}
-                activeOffsetY={[-8, 8]}
+                activeOffsetY={[-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]}
                 keyboardBlurBehavior="restore"
                 onChange={() => setHasOpened(true)}
                 onClose={() => isOpen && onClose()}

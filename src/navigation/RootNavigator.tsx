@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type FC, useState } from 'react';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SheetHost } from '@/components/SheetHost';
 import { authRoutes } from '@/features/auth/routes';
 import { AccountEffects } from '@/shell/AccountEffects';
 import { useAppTheme } from '@/theme/theme';
@@ -32,7 +32,7 @@ export const RootNavigator: FC<{ isSignedIn: boolean }> = ({ isSignedIn }) => {
             documentTitle={{ enabled: false }}
             onReady={() => setIsReady(true)}
         >
-            <Portal.Host>
+            <SheetHost>
                 <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
                     {Object.entries(routes).map(([name, { component, options }]) => (
                         <Stack.Screen
@@ -44,7 +44,7 @@ export const RootNavigator: FC<{ isSignedIn: boolean }> = ({ isSignedIn }) => {
                     ))}
                 </Stack.Navigator>
                 {isSignedIn && isReady && <AccountEffects />}
-            </Portal.Host>
+            </SheetHost>
         </NavigationContainer>
     );
 };
