@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 
 import { createNativeAdapters } from '@/platform/native';
@@ -5,7 +6,16 @@ import { createNativeAdapters } from '@/platform/native';
 import { registerApp } from '../App';
 import { getDevApiUrl } from './apiUrl';
 import { createFakeBilling } from './fakes/billing';
+import { createFakeTextRecognizer } from './fakes/textRecognizer';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+const nativeAdapters = createNativeAdapters(getDevApiUrl(hostname));
 
-registerApp({ ...createNativeAdapters(getDevApiUrl(hostname)), billing: createFakeBilling() });
+registerApp({
+    ...nativeAdapters,
+    billing: createFakeBilling(),
+    // Expo Go does not include ML Kit.
+    textRecognizer: isRunningInExpoGo()
+        ? createFakeTextRecognizer()
+        : nativeAdapters.textRecognizer,
+});
