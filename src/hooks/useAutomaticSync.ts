@@ -11,7 +11,7 @@ import { endSession } from '@/stores/sessionStore';
 
 import { useServices } from './useServices';
 
-/** Syncs at launch, after each write, on foreground, on reconnect and when the server has news. */
+/** Syncs at launch, after each write, on foreground, on reconnect and on each `changed` event. */
 export function useAutomaticSync(): void {
     const adapters = useAdapters();
     const { connection, store, syncScheduler } = useServices();

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-/** Stands in for the CameraView of expo-camera. It is ready at once. */
+/** A fake of the CameraView of expo-camera. It calls `onCameraReady` on mount. */
 export class CameraView extends Component<{ onCameraReady: () => void }> {
     componentDidMount() {
         this.props.onCameraReady();

@@ -13,13 +13,13 @@ from margent.imports.parsed import ParsedHighlight, ParsedImport, ParsedItem
 from margent.library.duplicates import hash_title, hash_url, normalize_whitespace
 from margent.library.schemas import (
     MAX_HIGHLIGHT_LENGTH,
+    MAX_TAG_COUNT,
     MAX_TAG_NAME_LENGTH,
     MAX_TITLE_LENGTH,
     SourceUrl,
 )
 
 MAX_HIGHLIGHT_COUNT = 200_000
-MAX_TAG_COUNT = 200
 # A device whose clock was reset dates its highlights in 1970.
 MIN_DATE = datetime(1971, 1, 1, tzinfo=UTC)
 LAST_WHITESPACE = re.compile(r".*\s", re.DOTALL)

@@ -73,9 +73,9 @@ def parse_file(source: ImportSource, file: SourceFile) -> ParsedImport:
 
 
 def _select_format(source: ImportSource, file: SourceFile) -> Format:
-    candidates = [each for each in FORMATS if each.is_distinctive or each.source == source]
-    candidates.sort(key=lambda each: (not each.is_distinctive, each.source != source))
-    file_format = next((each for each in candidates if each.matches_file(file)), None)
+    candidates = [entry for entry in FORMATS if entry.is_distinctive or entry.source == source]
+    candidates.sort(key=lambda entry: (not entry.is_distinctive, entry.source != source))
+    file_format = next((entry for entry in candidates if entry.matches_file(file)), None)
     if file_format is None:
         raise SourceError("unrecognized_file", f"The file is not a {source} export")
     if file_format.source != source:

@@ -23,6 +23,7 @@ MAX_URL_LENGTH = 8000
 MAX_HIGHLIGHT_LENGTH = 8000
 MAX_NOTE_LENGTH = 100_000
 MAX_TAG_NAME_LENGTH = 50
+MAX_TAG_COUNT = 200
 
 SourceUrl = Annotated[
     str,
@@ -32,7 +33,7 @@ SourceUrl = Annotated[
 Title = Annotated[str, Field(max_length=MAX_TITLE_LENGTH)]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH)]
 HighlightText = Annotated[str, Field(min_length=1, max_length=MAX_HIGHLIGHT_LENGTH)]
-TagIds = Annotated[list[UUID], Field(max_length=200)]
+TagIds = Annotated[list[UUID], Field(max_length=MAX_TAG_COUNT)]
 TagName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TAG_NAME_LENGTH)
 ]

@@ -9,7 +9,7 @@ from margent.sync.records import allocate_revisions, lock_user
 
 
 def purge_records(model: type[SyncedRecord], user_id: UUID, record_ids: Sequence[UUID]) -> None:
-    """Delete rows for good and leave a tombstone for each. Purge children before their parent."""
+    """Replace the rows of `record_ids` with tombstones. Purge children before their parent."""
     lock_user(user_id)
     purged_ids = db.session.scalars(
         delete(model).where(model.user_id == user_id, model.id.in_(record_ids)).returning(model.id)

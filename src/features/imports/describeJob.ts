@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { ImportJob } from './types';
 
-/** Returns the main thing that `job` adds, such as "12 highlights". */
+/** Returns the main count of the records that `job` adds, such as "12 highlights". */
 export function describeAdditions({ counts, summary }: ImportJob): string {
     if (counts.highlightCount > 0) return t('imports.highlights', { count: counts.highlightCount });
     if (counts.itemCount === 0) return t('imports.notes', { count: counts.noteCount });

@@ -18,7 +18,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     return database;
 }
 
-/** Runs one call at a time, so that no statement lands inside another caller's transaction. */
+/** Runs one call at a time, so that no statement executes inside another caller's transaction. */
 function serializeAccess(connection: SqlConnection): Database {
     const mutex = new Mutex();
     return {

@@ -1,4 +1,4 @@
-/** Keeps a local card in step with its highlight and log until the server's copy arrives. */
+/** Derives a local card from its highlight and log until the server's copy is pulled. */
 import { addDays } from 'date-fns/addDays';
 
 import type { SqlExecutor } from '@/platform/sqlite';

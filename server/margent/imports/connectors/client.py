@@ -1,4 +1,4 @@
-"""HTTP access to a service whose address is a setting, at the pace that the service asks for."""
+"""HTTP access to a service whose address is a setting, honoring Retry-After and Backoff."""
 
 import re
 import time

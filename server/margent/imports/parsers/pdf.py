@@ -59,7 +59,9 @@ def _read_highlights(file: SourceFile, parsed: ParsedImport) -> Iterator[ParsedH
 
 def _list_highlight_annotations(page: PageObject) -> list[DictionaryObject]:
     references = _get_entry(page, "/Annots")
-    entries = [each.get_object() for each in references] if isinstance(references, list) else []
+    if not isinstance(references, list):
+        return []
+    entries = [reference.get_object() for reference in references]
     return [
         entry
         for entry in entries

@@ -23,7 +23,7 @@ export const ReviewChoicePicker: FC<ReviewChoicePickerProps> = ({
 }) => {
     const { t } = useTranslation();
     const { dailyCardCount } = useUser();
-    const pace = { dailyCardCount, dayCount: Math.ceil(highlightCount / dailyCardCount) };
+    const messageValues = { dailyCardCount, dayCount: Math.ceil(highlightCount / dailyCardCount) };
     const label = t('imports.preview.reviewLabel');
     return (
         <LabeledGroup label={label}>
@@ -32,7 +32,7 @@ export const ReviewChoicePicker: FC<ReviewChoicePickerProps> = ({
                     <OptionCard
                         key={choice}
                         title={t(`imports.reviewChoices.${choice}.title`)}
-                        detail={t(`imports.reviewChoices.${choice}.detail`, pace)}
+                        detail={t(`imports.reviewChoices.${choice}.detail`, messageValues)}
                         isSelected={choice === value}
                         onSelect={() => onChange(choice)}
                     />

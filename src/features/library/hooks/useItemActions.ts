@@ -37,7 +37,7 @@ export interface ItemAction extends MenuAction {
 /** Each action toggles: on an archived item, `archive` moves it back to Inbox. */
 export type ItemActions = Record<'archive' | 'later' | 'favorite' | 'read' | 'delete', ItemAction>;
 
-/** Returns a function that builds the actions of an item. Each applies at once and offers Undo. */
+/** Returns a function that builds the actions of an item. Each offers Undo, with no confirmation. */
 export function useItemActions(): (item: ItemSummary) => ItemActions {
     const { t } = useTranslation();
     const updateItem = useUpdateRecord('item');
