@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { FC, PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,16 +7,15 @@ import { Box } from '@/components/Box';
 import { ToastHost } from '@/components/ToastHost';
 import type { Adapters } from '@/platform/adapters';
 import { AdaptersContext } from '@/platform/AdaptersContext';
-import { useAppearanceStore } from '@/stores/appearanceStore';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
+
+import { useAppColorScheme } from './useAppColorScheme';
 
 const MAX_CONTENT_WIDTH = 680;
 
 /** The providers that need no account, around a column that is centered on wide screens. */
 export const AppFrame: FC<PropsWithChildren<{ adapters: Adapters }>> = ({ adapters, children }) => {
-    const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-    const preference = useAppearanceStore((state) => state.theme);
-    const scheme = preference === 'system' ? systemScheme : preference;
+    const scheme = useAppColorScheme();
     return (
         <AdaptersContext value={adapters}>
             <GestureHandlerRootView>
