@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import type { FC } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
 
@@ -14,8 +13,10 @@ export const TimePicker: FC<TimePickerProps> = ({ label, time, onChange }) => {
     const { colors, scheme, borderRadii, spacing } = useAppTheme();
     const pickerProps = {
         mode: 'time',
-        value: new Date(`2000-01-01T${time}:00`),
-        onValueChange: (_event: unknown, date: Date) => onChange(lightFormat(date, 'HH:mm')),
+        // Hermes and the system disagree on the past offsets of zones such as Europe/Istanbul.
+        timeZoneName: 'UTC',
+        value: new Date(`2000-01-01T${time}:00Z`),
+        onValueChange: (_event: unknown, date: Date) => onChange(formatUtcTime(date)),
     } as const;
 
     if (Platform.OS === 'ios') {
@@ -50,3 +51,8 @@ export const TimePicker: FC<TimePickerProps> = ({ label, time, onChange }) => {
         </Pressable>
     );
 };
+
+/** Returns the "HH:mm" of `date` in UTC. */
+function formatUtcTime(date: Date): string {
+    return date.toISOString().slice(11, 16);
+}
