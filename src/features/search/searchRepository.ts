@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import type { Tag } from '@/services/api/types';
 import type { Database } from '@/services/database/database';
-import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
+import { countVisibleHighlights } from '@/services/database/highlightRepository';
 import { selectCount } from '@/services/database/rows';
 import { listTags } from '@/services/database/tagRepository';
 
@@ -45,7 +45,7 @@ export async function findKeywordMatches(database: Database, terms: string[]): P
 
 export async function countLibraryRecords(executor: SqlExecutor): Promise<LibraryCounts> {
     return {
-        highlightCount: await selectCount(executor, `SELECT count(*) FROM ${VISIBLE_HIGHLIGHTS}`),
+        highlightCount: await countVisibleHighlights(executor),
         itemCount: await selectCount(
             executor,
             'SELECT count(*) FROM items WHERE deletedAt IS NULL',

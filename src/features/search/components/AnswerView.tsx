@@ -1,16 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
+import { copyTextWithToast } from '@/components/copyText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
 
 import type { Answer, Citation } from '../types';
 import { AiLabel } from './AiLabel';
@@ -41,10 +40,6 @@ export const AnswerView: FC<AnswerViewProps> = ({
         const citation = citations[number - 1];
         if (citation) onOpenCitation(citation);
     };
-    const handleCopy = async (): Promise<void> => {
-        await setStringAsync(formatAnswer(answer));
-        showToast({ message: t('search.ask.copied'), icon: Copy });
-    };
 
     return (
         <Box gap="s">
@@ -68,7 +63,9 @@ export const AnswerView: FC<AnswerViewProps> = ({
                         iconSize={18}
                         color="onSurfaceVariant"
                         label={t('search.ask.copy')}
-                        onPress={handleCopy}
+                        onPress={() =>
+                            copyTextWithToast(formatAnswer(answer), t('search.ask.copied'))
+                        }
                     />
                     <IconButton
                         icon={RotateCw}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FirstSyncGate } from '@/components/FirstSyncGate';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StatusView } from '@/components/StatusView';
+import { useOpenImport } from '@/hooks/useOpenImport';
 
 export const NothingToSearchView: FC = () => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const openImport = (): void => navigation.navigate('Import');
+    const openImport = useOpenImport();
     return (
         <ScrollBody>
             <FirstSyncGate>
