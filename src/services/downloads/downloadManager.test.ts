@@ -42,6 +42,14 @@ it('leaves downloadedAt unset while an image is missing', async () => {
     expect(await isDownloaded(item)).toBe(false);
 });
 
+it('rejects an image that is shorter than its Content-Length', async () => {
+    const { manager, addArticle } = await setUpDownloads();
+    const item = await addArticle();
+    globalThis.fetch = async () => new Response('pix', { headers: { 'Content-Length': '6' } });
+
+    await expect(manager.loadImage(item.id, IMAGE_URL)).rejects.toThrow(NetworkError);
+});
+
 it('completes a download without an image that no longer exists', async () => {
     const { manager, routes, addArticle, isDownloaded } = await setUpDownloads();
     const item = await addArticle();

@@ -94,5 +94,8 @@ export function createItemFiles(
 
 async function fetchImage(url: string): Promise<Uint8Array<ArrayBuffer>> {
     const response = await sendRequest(new Request(url));
-    return new Uint8Array(await response.arrayBuffer());
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    // When the connection fails during the body, Android's fetch resolves to the bytes it has.
+    if (bytes.length < Number(response.headers.get('Content-Length'))) throw new NetworkError(url);
+    return bytes;
 }
