@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { findItemByUrl } from '@/services/database/itemRepository';
 import { createFakeShareIntake } from '@tests/fakes/shareIntake';
@@ -42,6 +42,15 @@ it('says so when the shared text has no link', async () => {
     await renderScreen(SharedLinksHost, { adapters: { shareIntake } });
 
     expect(await screen.findByText('There was no link in what you shared.')).toBeOnTheScreen();
+});
+
+it('reports no missing link for a title that is shared beside its URL', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const shareIntake = createFakeShareIntake(['Walking, by Thoreau', SHARED_URL]);
+
+    await renderScreen(SharedLinksHost, { adapters: { shareIntake } });
+
+    expect(announce).not.toHaveBeenCalledWith('There was no link in what you shared.');
 });
 
 it('opens the Paywall for a lapsed user', async () => {

@@ -17,10 +17,11 @@ export function useSharedLinks(): void {
     const runIfEntitled = useEntitlementGuard();
 
     const saveSharedLinks = useEffectEvent(() => {
-        for (const url of shareIntake.takeSharedTexts().map(findLink)) {
-            if (url) runIfEntitled(() => saveLink(url));
-            else showErrorToast(t('library.add.noSharedLink'));
-        }
+        const texts = shareIntake.takeSharedTexts();
+        // One share on iOS can have several texts, such as a page's title and its URL.
+        const urls = new Set(texts.flatMap((text) => findLink(text) ?? []));
+        if (texts.length > 0 && urls.size === 0) showErrorToast(t('library.add.noSharedLink'));
+        for (const url of urls) runIfEntitled(() => saveLink(url));
     });
 
     useEffect(() => {
