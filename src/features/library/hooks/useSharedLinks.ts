@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { showErrorToast } from '@/components/toast';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useAdapters } from '@/platform/AdaptersContext';
+import { addForegroundListener } from '@/services/foreground';
 
 import { findLink } from '../findLink';
 import { useSaveLink } from './useSaveLink';
@@ -26,9 +26,6 @@ export function useSharedLinks(): void {
 
     useEffect(() => {
         saveSharedLinks();
-        const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') saveSharedLinks();
-        });
-        return () => subscription.remove();
+        return addForegroundListener(() => saveSharedLinks());
     }, []);
 }
