@@ -19,7 +19,7 @@ def find_keyword_passages(
     model: type[Highlight | Item], scope: PassageScope, query_text: str
 ) -> list[Passage]:
     """Return the best passage of each matching `model` record in `scope`, best first."""
-    terms = normalize_text(query_text).split()[:MAX_TERM_COUNT]
+    terms = _parse_terms(query_text)
     if not terms:
         return []
     record_id = Passage.highlight_id if model is Highlight else Passage.item_id
@@ -43,6 +43,12 @@ def find_keyword_passages(
 def count_contained_terms(terms: list[str]) -> ColumnElement[int]:
     """Return an expression for how many of `terms` a passage contains."""
     return sum((_contains_term(term).cast(Integer) for term in terms), start=literal(0))
+
+
+def _parse_terms(query_text: str) -> list[str]:
+    """Return the normalized words of `query_text`, without the "#" before a tag name."""
+    words = (word.removeprefix("#") for word in normalize_text(query_text).split())
+    return [word for word in words if word][:MAX_TERM_COUNT]
 
 
 def _build_term_conditions(

@@ -45,6 +45,13 @@ def test_terms_may_be_in_the_note_the_author_and_a_tag(client, user):
     assert find_highlight_texts(client, "reread seneca stoicism", "keyword") == [highlight.text]
 
 
+def test_number_sign_before_a_tag_name_is_ignored(client, user):
+    tag = create_tag(user, "stoicism")
+    highlight = create_highlight(user, create_item(user), tag_ids=[tag.id])
+
+    assert find_highlight_texts(client, "#stoicism", "keyword") == [highlight.text]
+
+
 def test_full_text_match_has_the_passage_with_the_most_terms(client, user):
     create_article(user, ["The pond froze.", "Loons dive in the pond.", "Spring came."])
 
