@@ -3,6 +3,7 @@ import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ItemSummary } from '@/services/database/itemRepository';
 import { getItemSource, getItemTitle, isLinkOnly } from '@/utils/itemLabels';
 
@@ -44,6 +45,7 @@ export const ItemRow: FC<ItemRowProps> = ({
     ...pressableProps
 }) => {
     const { t } = useTranslation();
+    const isNarrow = useIsNarrowLayout();
     return (
         <Box justifyContent="center">
             <PressableBox
@@ -62,7 +64,7 @@ export const ItemRow: FC<ItemRowProps> = ({
                         <Text
                             variant="titleMedium"
                             color={item.status === 'fetching' ? 'onSurfaceVariant' : 'onSurface'}
-                            numberOfLines={1}
+                            numberOfLines={isNarrow ? 2 : 1}
                             flexShrink={1}
                         >
                             {formattedTitle ?? getItemTitle(item)}
@@ -82,7 +84,7 @@ export const ItemRow: FC<ItemRowProps> = ({
                                 icon={ITEM_TYPE_ICONS[item.type]}
                                 label={getItemSource(item)}
                             />
-                            <ItemProgress item={item} />
+                            <ItemProgress item={item} barWidth={isNarrow ? 24 : 64} />
                         </Box>
                     )}
                     {footer}

@@ -9,11 +9,17 @@ import { Text } from './Text';
 interface SourceLineProps {
     source: CoverSource & { locationLabel?: string };
     size?: 'small' | 'large';
+    maxTitleLineCount?: number;
     isOnFeatured?: boolean;
 }
 
 /** The cover, title, author and location that a highlight comes from. */
-export const SourceLine: FC<SourceLineProps> = ({ source, size = 'small', isOnFeatured }) => {
+export const SourceLine: FC<SourceLineProps> = ({
+    source,
+    size = 'small',
+    maxTitleLineCount = 1,
+    isOnFeatured,
+}) => {
     const { t } = useTranslation();
     const isLarge = size === 'large';
     const detail = [source.author, source.locationLabel].filter(Boolean).join(' · ');
@@ -24,7 +30,7 @@ export const SourceLine: FC<SourceLineProps> = ({ source, size = 'small', isOnFe
                 <Text
                     variant={isLarge ? 'titleMedium' : 'labelMedium'}
                     color={isOnFeatured ? 'onFeatured' : 'onSurface'}
-                    numberOfLines={1}
+                    numberOfLines={maxTitleLineCount}
                 >
                     {source.title || t('common.untitled')}
                 </Text>

@@ -12,11 +12,11 @@ import { ChoiceChip } from '@/components/ChoiceChip';
 import { IconButton } from '@/components/IconButton';
 import { ITEM_TYPE_ICONS } from '@/components/itemTypeIcons';
 import { Row } from '@/components/Row';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Item } from '@/services/api/types';
 
 import { LocationTabs } from './LocationTabs';
 import { OrderSheet } from './OrderSheet';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useIsLibraryEmpty, useLibraryItemCount } from '../hooks/useLibraryQueries';
 import { ITEM_ORDERS } from '../libraryRepository';
 import { updateFilter, useFilterStore } from '../stores/filterStore';

@@ -8,11 +8,11 @@ import { ItemProgress } from '@/components/ItemProgress';
 import { Row } from '@/components/Row';
 import { TagEditor } from '@/components/TagEditor';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useUpdateRecord } from '@/hooks/useUpdateRecord';
 import type { TextVariant } from '@/theme/theme';
 import { getHostName, getItemTitle } from '@/utils/itemLabels';
 
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import type { ItemDetail } from '../itemDetailRepository';
 
 /** The cover, title, author, progress and tags of an item. */

@@ -6,11 +6,11 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { PressableBox } from '@/components/PressableBox';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatCount } from '@/i18n/formatNumber';
 import { playHaptic } from '@/services/haptics';
 import { MIN_TOUCH_SIZE, useAppTheme } from '@/theme/theme';
 
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { LIBRARY_TABS, type LibraryTab } from '../libraryRepository';
 
 interface LocationTabsProps {

@@ -10,12 +10,12 @@ import { PressableBox } from '@/components/PressableBox';
 import { ProgressLine } from '@/components/ProgressLine';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
 import { formatPercent } from '@/i18n/formatNumber';
 import { SHADOWS } from '@/theme/theme';
 import { formatRemainingTime, getItemTitle } from '@/utils/itemLabels';
 
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useItemInProgress } from '../hooks/useLibraryQueries';
 
 /** The item that the user was last reading. It renders nothing when none is in progress. */

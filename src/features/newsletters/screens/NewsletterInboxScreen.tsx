@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import { type FC, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export const NewsletterInboxScreen: FC = () => {
             onPress={() => openItem(item)}
             trailing={
                 <IconButton
-                    icon={Ellipsis}
+                    icon={EllipsisVertical}
                     color="onSurfaceMuted"
                     label={t('newsletters.menu.open', { title: getItemTitle(item) })}
                     onPress={() => setMenu({ itemId: item.id, isOpen: true })}

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useToday } from '@/hooks/useToday';
 import { formatLongDate } from '@/i18n/formatDate';
 import { playHaptic } from '@/services/haptics';
@@ -33,6 +34,7 @@ export const SummaryView: FC<SummaryViewProps> = ({ grades, streak, isPractice, 
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
+    const isNarrow = useIsNarrowLayout();
     const paddingBottom = useBottomPadding();
     const { data: overview } = useReviewOverview();
     const title = t(isPractice ? 'review.summary.practiceTitle' : 'review.summary.reviewTitle');
@@ -51,7 +53,7 @@ export const SummaryView: FC<SummaryViewProps> = ({ grades, streak, isPractice, 
                         {formatLongDate(today)}
                     </Text>
                     <Text
-                        variant="headline"
+                        variant={isNarrow ? 'titleLarge' : 'headline'}
                         role="heading"
                         textAlign="center"
                         maxFontSizeMultiplier={1.4}
