@@ -71,7 +71,7 @@ it('says when there is nothing to restore', async () => {
 });
 
 it.each<[RegExp, Billing['purchase']]>([
-    [/Purchase cancelled/, async () => ({ status: 'cancelled' })],
+    [/Purchase canceled/, async () => ({ status: 'cancelled' })],
     [/Waiting for approval/, async () => ({ status: 'pending' })],
     [/The store couldn’t finish/, () => Promise.reject(new Error('Card declined'))],
     [/couldn’t confirm your purchase/, async () => ({ status: 'purchased', receipt: RECEIPT })],
