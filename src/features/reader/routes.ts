@@ -7,5 +7,6 @@ export type ReaderParamList = {
 };
 
 export const readerRoutes: RouteDefinitions<ReaderParamList> = {
-    Reader: { component: ReaderScreen },
+    // By default, iOS's back swipe starts within 50 points of the edge, where text is selected.
+    Reader: { component: ReaderScreen, options: { gestureResponseDistance: 16 } },
 };

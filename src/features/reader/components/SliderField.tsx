@@ -70,7 +70,7 @@ export const SliderField: FC<SliderFieldProps> = ({
                     onPress={() => handleCommit(value - step)}
                 />
                 <Slider
-                    aria-label={label}
+                    accessibilityLabel={label}
                     value={value}
                     minimumValue={min}
                     maximumValue={max}

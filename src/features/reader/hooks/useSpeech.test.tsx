@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { useReaderPreferences } from '../stores/readerPreferences';
 import { renderReader } from '../testing/renderReader';
@@ -13,7 +14,7 @@ beforeEach(() => {
 });
 
 async function startListening() {
-    const { user, sendPageMessage, hostMessages } = await renderReader({ language: 'fr' });
+    const { user, sendPageMessage, hostMessages } = await renderReader({ language: 'fr-CA' });
     const pressButton = (name: string | RegExp) => user.press(screen.getByRole('button', { name }));
     await pressButton('Listen');
     await sendPageMessage({ type: 'sentence', text: 'Bonjour.' });
@@ -29,7 +30,7 @@ it('speaks in the language of the item', async () => {
     await startListening();
     expect(Speech.speak).toHaveBeenCalledWith(
         'Bonjour.',
-        expect.objectContaining({ language: 'fr' }),
+        expect.objectContaining({ language: Platform.OS === 'android' ? 'fr' : 'fr-CA' }),
     );
 });
 

@@ -1,9 +1,11 @@
 import * as Speech from 'expo-speech';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { showErrorToast } from '@/components/toast';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useWakeLock } from '@/hooks/useWakeLock';
 
 import type { ReaderChannel } from '../readerChannel';
 import { usePageMessage } from './usePageMessage';
@@ -24,6 +26,8 @@ export function useSpeech(channel: ReaderChannel, language: string | null): Spee
     const [sentence, setSentence] = useState<string | null>(null);
     const isAudible = useIsScreenFocused() && status === 'playing';
     const needsSentence = status !== 'stopped' && sentence === null;
+    // A locked screen suspends the page, which supplies each next sentence.
+    useWakeLock(isAudible);
 
     function stopSpeech(): void {
         setStatus('stopped');
@@ -54,7 +58,8 @@ export function useSpeech(channel: ReaderChannel, language: string | null): Spee
         };
         Speech.speak(sentence, {
             rate,
-            language: language ?? undefined,
+            // On Android, expo-speech ignores a tag with a region, such as "pt-BR".
+            language: (Platform.OS === 'android' ? language?.split('-')[0] : language) ?? undefined,
             // With its own audio session, iOS speaks even when the ring switch is set to silent.
             useApplicationAudioSession: false,
             onDone: handleEnd(() => setSentence(null)),
