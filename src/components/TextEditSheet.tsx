@@ -25,21 +25,25 @@ interface TextEditSheetProps extends TextFormProps {
     onClose: () => void;
 }
 
-/** Edits one text. Dismissing the sheet also saves, so typed text is not lost. */
+/** Edits one text. Dismissing the sheet saves it or, if it is too long, keeps it for reopening. */
 export const TextEditSheet: FC<TextEditSheetProps> = ({
     isOpen,
     onSave,
     onClose,
     ...formProps
 }) => {
+    const { initialText } = formProps;
     const draftRef = useRef<string | null>(null);
+    const [unsavedEdit, setUnsavedEdit] = useState<{ initialText: string; text: string }>();
+    const startText = unsavedEdit?.initialText === initialText ? unsavedEdit.text : initialText;
 
     const handleClose = (): void => {
-        const text = draftRef.current?.trim() ?? formProps.initialText;
-        draftRef.current = null;
-        onClose();
-        if (text === formProps.initialText) return;
+        const text = draftRef.current?.trim() ?? startText;
         const errorMessage = describeLengthError(text, formProps);
+        draftRef.current = null;
+        setUnsavedEdit(errorMessage && text !== '' ? { initialText, text } : undefined);
+        onClose();
+        if (text === initialText) return;
         if (errorMessage) showErrorToast(errorMessage);
         else onSave(text);
     };
@@ -48,6 +52,7 @@ export const TextEditSheet: FC<TextEditSheetProps> = ({
         <ModalSheet isOpen={isOpen} title={formProps.title} onClose={handleClose}>
             <TextForm
                 {...formProps}
+                startText={startText}
                 onChange={(text) => (draftRef.current = text)}
                 onSubmit={handleClose}
             />
@@ -55,14 +60,17 @@ export const TextEditSheet: FC<TextEditSheetProps> = ({
     );
 };
 
-interface TextFormHandlers {
+interface TextFormState {
+    /** The first value of the field: `initialText`, or an unsaved edit of it. */
+    startText: string;
     onChange: (text: string) => void;
     onSubmit: () => void;
 }
 
-const TextForm: FC<TextFormProps & TextFormHandlers> = ({
+const TextForm: FC<TextFormProps & TextFormState> = ({
     title,
     initialText,
+    startText,
     placeholder = '',
     textVariant,
     isSingleLine,
@@ -71,7 +79,7 @@ const TextForm: FC<TextFormProps & TextFormHandlers> = ({
     ...limits
 }) => {
     const { t } = useTranslation();
-    const [text, setText] = useState(initialText);
+    const [text, setText] = useState(startText);
     const errorMessage = describeLengthError(text.trim(), limits);
     const handleChange = (value: string): void => {
         setText(value);
