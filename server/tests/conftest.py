@@ -1,5 +1,4 @@
 import os
-import socket
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -13,6 +12,7 @@ from dev.databases import (
 )
 from dev.environment import apply_default_environment
 from dev.mailbox import Mailbox
+from dev.ports import find_free_port
 from margent.app import create_app
 from margent.auth.sessions import create_session_token
 from margent.core.adapters import Adapters
@@ -87,8 +87,7 @@ def anonymous_client(app):
 
 @pytest.fixture
 def free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture
