@@ -21,6 +21,11 @@ const unitProject = {
     ...sharedOptions,
     displayName: 'unit',
     testMatch: ['**/*.test.ts'],
+    moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // The package exports this file only to `import`, and Jest resolves with `require`.
+        '^linkedom/worker$': '<rootDir>/node_modules/linkedom/worker.js',
+    },
     setupFiles: ['<rootDir>/tests/setupProperties.ts'],
     transformIgnorePatterns: ['/node_modules/(?!linkedom|approx-string-match)'],
 };
