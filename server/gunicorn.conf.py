@@ -4,3 +4,5 @@ worker_class = "gthread"
 # Each open Socket.IO connection holds one thread.
 threads = 300
 graceful_timeout = 5
+# Every instance of one user would otherwise bind the same socket in the home directory.
+control_socket_disable = True

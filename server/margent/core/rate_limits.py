@@ -6,6 +6,7 @@ from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
+from margent.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from margent.core.settings import Settings
 
 REQUEST_LIMIT = "600 per minute"
@@ -22,7 +23,10 @@ limiter = Limiter(_get_client_key, application_limits=[REQUEST_LIMIT])
 def configure_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}limits"},
+        RATELIMIT_STORAGE_OPTIONS={
+            **REDIS_TIMEOUT_OPTIONS,
+            "key_prefix": f"{settings.redis_key_prefix}limits",
+        },
         RATELIMIT_HEADERS_ENABLED=True,
         # While Redis is unreachable, each process counts requests in its own memory.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,

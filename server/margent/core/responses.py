@@ -3,6 +3,7 @@
 from typing import NoReturn
 
 from flask import Flask, Response, current_app, request
+from kombu.exceptions import OperationalError as TaskQueueError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
@@ -27,6 +28,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(RequestEntityTooLarge, _handle_oversized_request)
     app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(TaskQueueError, _handle_task_queue_outage)
     app.register_error_handler(HTTPException, _handle_http_exception)
 
 
@@ -42,6 +44,11 @@ def _handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
 def _handle_database_outage(error: OperationalError) -> Response:
     current_app.logger.error("Database operation failed", exc_info=error)
     return _handle_api_error(UnavailableError("The database is unavailable; retry the request"))
+
+
+def _handle_task_queue_outage(error: TaskQueueError) -> Response:
+    current_app.logger.error("Could not enqueue a task", exc_info=error)
+    return _handle_api_error(UnavailableError("The task queue is unavailable; retry the request"))
 
 
 def _handle_http_exception(error: HTTPException) -> Response:

@@ -8,6 +8,7 @@ from flask import Flask
 from kombu import Queue
 from kombu.exceptions import OperationalError
 
+from margent.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from margent.core.settings import Settings
 
 # A worker reads its queues in turn, so a backlog in one does not delay the others.
@@ -16,6 +17,8 @@ EMAIL_QUEUE = "email"
 BULK_QUEUE = "bulk"
 REMINDER_QUEUE = "reminders"
 QUEUE_NAMES = (DEFAULT_QUEUE, EMAIL_QUEUE, BULK_QUEUE, REMINDER_QUEUE)
+# A process that exceeded this is replaced after its task, which frees what a large file needed.
+MAX_POOL_PROCESS_KIBIBYTES = 800 * 1024
 
 logger = logging.getLogger(__name__)
 
@@ -37,7 +40,12 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
     FlaskTask.flask_app = app
     celery_app.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        broker_transport_options={
+            **REDIS_TIMEOUT_OPTIONS,
+            "global_keyprefix": settings.redis_key_prefix,
+            # By default, each enqueue tries to reconnect for 6 s, even with retry=False.
+            "max_retries": 0,
+        },
         broker_connection_max_retries=None,
         task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
         task_default_queue=DEFAULT_QUEUE,
@@ -45,6 +53,7 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
+        worker_max_memory_per_child=MAX_POOL_PROCESS_KIBIBYTES,
     )
 
 

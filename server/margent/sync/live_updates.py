@@ -4,9 +4,11 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
 
 from margent.auth.sessions import authenticate_session
 from margent.core.errors import UnauthorizedError
+from margent.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from margent.core.settings import Settings
 from margent.sync.records import records_committed
 
@@ -17,8 +19,11 @@ def configure_live_updates(app: Flask, settings: Settings) -> None:
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs lack `transports`.
         app,
         async_mode="threading",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}socketio",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}socketio",
+            redis_options=REDIS_TIMEOUT_OPTIONS,
+        ),
         # Long polling needs sticky sessions; a WebSocket stays on one process.
         transports=["websocket"],
         # Clients authenticate with a token, not a cookie, so the origin grants nothing.
