@@ -26,6 +26,6 @@ export default defineUnlistedScript(async (): Promise<Partial<Capture>> => {
     if (!document.contentType.includes('html')) return {};
     const page = document.cloneNode(true) as Document;
     page.querySelectorAll(OMITTED_SELECTOR).forEach((element) => element.remove());
-    const html = page.documentElement.outerHTML;
+    const html = page.documentElement.outerHTML.toWellFormed();
     return new Blob([html]).size <= MAX_HTML_BYTES ? { html } : {};
 });

@@ -9,6 +9,7 @@ import { submitNoteEditor } from './noteEditor';
 import { isOverlayEvent } from './overlay';
 import { createPainter, type Painter } from './painter';
 import { showResult } from './toast';
+import { getPageKey } from '../pages/urls';
 import { onMessage } from '../services/messaging';
 
 const SELECTION_DEBOUNCE_MS = 150;
@@ -22,13 +23,7 @@ export function startHighlighter(context: ContentScriptContext): void {
     const initialLoad = store.loadHighlights();
     trackSelection(context, store);
     trackHighlightClicks(context, store, painter);
-
-    context.addEventListener(window, 'wxt:locationchange', () => {
-        submitNoteEditor();
-        // The event precedes the change of `location`.
-        context.setTimeout(store.loadHighlights, 0);
-    });
-    context.addEventListener(window, 'pagehide', submitNoteEditor);
+    trackNavigation(context, store);
 
     const unsubscribeFunctions = [
         onMessage('pingHighlighter', () => true),
@@ -97,4 +92,24 @@ function trackHighlightClicks(
         const isOnControl = (event.target as Element).closest('a[href], button');
         if (!isOnControl) openHighlightMenu(store, painted);
     });
+}
+
+function trackNavigation(context: ContentScriptContext, store: HighlightStore): void {
+    let pageKey = getPageKey(location.href);
+
+    function handleLocationChange(): void {
+        if (getPageKey(location.href) === pageKey) return;
+        pageKey = getPageKey(location.href);
+        hideMenu();
+        submitNoteEditor();
+        void store.loadHighlights();
+    }
+
+    // The event precedes the change of `location`.
+    context.addEventListener(window, 'wxt:locationchange', () =>
+        context.setTimeout(handleLocationChange, 0),
+    );
+    // Going back or forward changes `location` later than that.
+    context.addEventListener(window, 'popstate', handleLocationChange);
+    context.addEventListener(window, 'pagehide', submitNoteEditor);
 }

@@ -5,8 +5,8 @@ export type RequestFailure = 'unreachable' | 'unauthorized' | 'lapsed' | 'reject
 export function classifyFailure(error: unknown): RequestFailure {
     if (hasErrorCode(error, 'unauthorized')) return 'unauthorized';
     if (hasErrorCode(error, 'subscription_required')) return 'lapsed';
-    // A proxy's own 413 has no JSON body, but repeating that request cannot succeed.
-    if (error instanceof ApiError && error.status === 413) return 'rejected';
+    // These can recur for one request, which must not block the queue. An outage is 502 to 504.
+    if (error instanceof ApiError && [413, 500].includes(error.status)) return 'rejected';
     const isRetryable =
         isTransientError(error) ||
         hasErrorCode(error, 'too_many_requests') ||
