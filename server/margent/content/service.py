@@ -5,6 +5,8 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm import defer
+
 from margent.accounts.models import User
 from margent.content.html_tree import convert_html_to_text
 from margent.content.images import ImageCollector
@@ -34,7 +36,8 @@ def get_item(user: User, item_id: UUID) -> Item:
 
 def get_content(item: Item) -> ItemContent:
     """Return the content of `item`, which is empty if none is stored."""
-    return db.session.get(ItemContent, item.id) or ItemContent(content_text="", image_urls=[])
+    content = db.session.get(ItemContent, item.id, options=[defer(ItemContent.content_text)])
+    return content or ItemContent(content_text="", image_urls=[])
 
 
 def store_content(item: Item, content: ReadableContent) -> None:
@@ -44,13 +47,7 @@ def store_content(item: Item, content: ReadableContent) -> None:
     cover_url = images.register_image(
         resolve_url(base_url, normalize_line(content.cover_url or ""))
     )
-    html = sanitize_html(content.html, base_url, images.register_image)
-    paragraphs = [
-        convert_html_to_text(html),
-        remove_invalid_characters(content.file_text),
-        *(cue.text for cue in content.transcript),
-    ]
-    text = "\n\n".join(filter(None, paragraphs))
+    html, text = _build_html_and_text(content, base_url, images)
 
     lock_user(item.user_id)
     images.insert_assets()
@@ -90,3 +87,18 @@ def select_missing_metadata(item: Item, *, title: str, author: str) -> dict[str,
         and name not in item.field_timestamps
         and getattr(item, name) in ("", item.source_url)
     }
+
+
+def _build_html_and_text(
+    content: ReadableContent, base_url: str | None, images: ImageCollector
+) -> tuple[str, str]:
+    sections = [
+        sanitize_html(section, base_url, images.register_image)
+        for section in (content.html, *content.later_html_sections)
+    ]
+    paragraphs = [
+        *map(convert_html_to_text, sections),
+        remove_invalid_characters(content.file_text),
+        *(cue.text for cue in content.transcript),
+    ]
+    return "\n".join(sections), "\n\n".join(filter(None, paragraphs))

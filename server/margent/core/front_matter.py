@@ -4,6 +4,9 @@ import frontmatter
 from frontmatter.default_handlers import YAMLHandler
 from yaml import YAMLError
 
+# Parsing YAML is slow, and two rules may enclose a whole book.
+MAX_FRONT_MATTER_LENGTH = 100_000
+
 
 def split_front_matter(text: str) -> tuple[dict[str, str], str]:
     """Return the fields by lowercase name, and the body. A list is joined with commas.
@@ -11,7 +14,8 @@ def split_front_matter(text: str) -> tuple[dict[str, str], str]:
     Text between two rules that is not a YAML mapping is Markdown, and stays in the body.
     """
     handler = YAMLHandler()
-    if not handler.detect(text.lstrip()):
+    prefix = text.lstrip()[:MAX_FRONT_MATTER_LENGTH]
+    if not handler.detect(prefix) or len(handler.FM_BOUNDARY.findall(prefix)) < 2:
         return {}, text
     try:
         values, body = frontmatter.parse(text, handler=handler)

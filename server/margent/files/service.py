@@ -5,7 +5,6 @@ or PDF in memory. A worker reads the text and the cover afterwards; see `extract
 """
 
 import shutil
-from typing import IO
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -16,17 +15,11 @@ from margent.core.clock import get_current_time
 from margent.core.database import db
 from margent.core.file_storage import build_item_file_key, prepare_file_path
 from margent.files.models import Document
-from margent.files.validation import ValidatedFile, validate_file
+from margent.files.validation import ValidatedFile
 from margent.library.items import create_item
 from margent.library.models import Item
 from margent.library.schemas import ItemCreate
 from margent.sync.records import Edit, lock_user, update_record
-
-
-def store_document(user: User, stream: IO[bytes], file_name: str) -> Item:
-    """Return the item for the file in `stream`, creating it unless the same bytes are stored."""
-    item, _is_new = get_or_create_file_item(user, validate_file(stream, file_name))
-    return item
 
 
 def get_or_create_file_item(user: User, file: ValidatedFile) -> tuple[Item, bool]:
