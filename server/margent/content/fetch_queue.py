@@ -36,7 +36,7 @@ def request_fetch(item: Item, capture: dict[str, Any] | None = None) -> None:
 
 
 def retry_fetch(item: Item) -> None:
-    """Fetch `item` again after an error, or at once if it is deferred. The caller commits."""
+    """Fetch `item` again after an error, or immediately if it is deferred. The caller commits."""
     lock_user(item.user_id)
     if item.source_url is None:
         raise ConflictError(f"The item with id {item.id} has no sourceUrl to fetch")

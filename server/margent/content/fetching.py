@@ -21,7 +21,7 @@ from margent.sync.records import lock_user, update_record
 
 MAX_FAILURE_COUNT = 3
 BACKOFF_BASE_SECONDS = 3
-# "timeout" is absent: the user has already waited 30 s, and sees the failure at once.
+# "timeout" is absent: the user has already waited 30 s, and sees the failure immediately.
 TRANSIENT_ERROR_CODES = ("site_unavailable", "unreachable")
 
 logger = logging.getLogger(__name__)

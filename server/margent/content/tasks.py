@@ -61,10 +61,10 @@ def cache_image(name: str) -> None:
 
 
 @celery_app.task
-def recover_stuck_fetches() -> None:
+def recover_stalled_fetches() -> None:
     for user_id in list_users_awaiting_fetches():
         enqueue_task(dispatch_fetches, user_id)
     enqueue_task(dispatch_image_downloads)
 
 
-celery_app.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_stuck_fetches.s())
+celery_app.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_stalled_fetches.s())

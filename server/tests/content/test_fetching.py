@@ -13,7 +13,7 @@ from margent.content.fetch_queue import (
 )
 from margent.content.http_client import MAX_BODY_BYTES
 from margent.content.models import FetchJob
-from margent.content.tasks import recover_stuck_fetches
+from margent.content.tasks import recover_stalled_fetches
 from margent.core.clock import get_current_time
 from margent.core.database import db
 from tests.support.content import (
@@ -139,7 +139,7 @@ def test_a_job_that_redis_lost_is_enqueued_again(user, serve_body, run_queued_ta
     run_queued_tasks()
 
     with time_machine.travel(get_current_time() + LEASE_DURATION + timedelta(seconds=1)):
-        recover_stuck_fetches()
+        recover_stalled_fetches()
         run_queued_tasks()
     assert item.status == "ready"
 

@@ -8,6 +8,7 @@ import pytest
 
 from margent.content.errors import FetchError
 from margent.content.http_client import MAX_BODY_BYTES, MAX_REDIRECT_COUNT, fetch_url
+from margent.core.adapters import Adapters
 
 
 @pytest.fixture
@@ -39,6 +40,13 @@ def get_error_code(url, **options):
 
 def add_redirect(site, path, location):
     site.expect_request(path).respond_with_data(status=302, headers={"Location": location})
+
+
+@pytest.mark.parametrize("host", ["127.0.0.1", "localhost"])
+def test_production_adapters_refuse_loopback_before_any_request(app, httpserver, host):
+    app.config["ADAPTERS"] = Adapters()
+    error_code = get_error_code(f"http://{host}:{httpserver.port}/")
+    assert (error_code, httpserver.log) == ("blocked_address", [])
 
 
 @pytest.mark.parametrize(

@@ -29,32 +29,35 @@ UNBALANCED_MARKUP = [
 ]
 
 
-def sanitize(html):
+def sanitize_markup(html):
     return sanitize_html(html, PAGE_URL, lambda url: "/assets/" + url.rpartition("/")[2])
 
 
 @pytest.mark.parametrize("html", ACTIVE_MARKUP)
 def test_removes_everything_that_could_run(html):
-    assert "run()" not in sanitize(html)
+    assert "run()" not in sanitize_markup(html)
 
 
 @given(st.lists(st.sampled_from(ACTIVE_MARKUP + UNBALANCED_MARKUP) | st.text()).map("".join))
 def test_any_markup_gives_only_allowed_elements_and_inert_attributes(html):
-    body = parse_document(f"<body>{sanitize(html)}").body
+    body = parse_document(f"<body>{sanitize_markup(html)}").body
     assert {element.tag for element in body.iterdescendants()} <= ALLOWED_TAGS
     assert not body.xpath("//@*[starts-with(name(), 'on') or starts-with(., 'javascript')]")
 
 
 def test_keeps_escaped_markup_as_text():
-    assert sanitize("&lt;script&gt; <p>a &lt; b</p>") == "&lt;script&gt; <p>a &lt; b</p>"
+    assert sanitize_markup("&lt;script&gt; <p>a &lt; b</p>") == "&lt;script&gt; <p>a &lt; b</p>"
 
 
 def test_makes_a_relative_link_absolute():
-    assert 'href="https://example.com/about"' in sanitize('<a href="../about">About</a>')
+    assert 'href="https://example.com/about"' in sanitize_markup('<a href="../about">About</a>')
 
 
 def test_serves_an_image_from_the_asset_path():
-    assert sanitize('<img src="pond.png" alt="Pond">') == '<img src="/assets/pond.png" alt="Pond">'
+    assert (
+        sanitize_markup('<img src="pond.png" alt="Pond">')
+        == '<img src="/assets/pond.png" alt="Pond">'
+    )
 
 
 @pytest.mark.parametrize(
@@ -71,29 +74,30 @@ def test_serves_an_image_from_the_asset_path():
     ],
 )
 def test_keeps_a_video_embed(url, expected):
-    assert f'<iframe src="{expected}"' in sanitize(f'<iframe src="{url}"></iframe>')
+    assert f'<iframe src="{expected}"' in sanitize_markup(f'<iframe src="{url}"></iframe>')
 
 
 def test_removes_any_other_iframe():
     assert (
-        sanitize('<iframe src="https://www.youtube.com.example.com/embed/abcdefg"></iframe>') == ""
+        sanitize_markup('<iframe src="https://www.youtube.com.example.com/embed/abcdefg"></iframe>')
+        == ""
     )
 
 
 @pytest.mark.parametrize("href", ["#note", f"{PAGE_URL}#note"])
 def test_a_footnote_link_and_its_target_get_the_same_prefix(href):
-    html = sanitize(f'<a href="{href}">1</a><p id="note">The note</p>')
+    html = sanitize_markup(f'<a href="{href}">1</a><p id="note">The note</p>')
     assert 'href="#content-note"' in html
     assert 'id="content-note"' in html
 
 
 def test_reserves_h1_for_the_title():
-    assert sanitize("<h1>Part</h1><h2>Chapter</h2>") == "<h2>Part</h2><h3>Chapter</h3>"
+    assert sanitize_markup("<h1>Part</h1><h2>Chapter</h2>") == "<h2>Part</h2><h3>Chapter</h3>"
 
 
 def test_removes_empty_blocks():
-    assert sanitize("<div><p><br></p></div><p>Text</p>") == "<p>Text</p>"
+    assert sanitize_markup("<div><p><br></p></div><p>Text</p>") == "<p>Text</p>"
 
 
 def test_keeps_the_space_inside_an_otherwise_empty_span():
-    assert sanitize("<p>Two<span> </span>words</p>") == "<p>Two words</p>"
+    assert sanitize_markup("<p>Two<span> </span>words</p>") == "<p>Two words</p>"
