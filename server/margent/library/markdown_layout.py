@@ -14,7 +14,8 @@ PropertiesKind = Literal["item", "highlight"]
 
 # Inline syntax of CommonMark and Obsidian, then list markers and heading underlines.
 MARKDOWN_SYNTAX = re.compile(r"[\\`*_\[\]<>#|~=$%&^]")
-LINE_START_SYNTAX = re.compile(r"^([ \t]*(?:\d+(?=[.)])|(?=[-+])))", re.MULTILINE)
+# A pattern that starts with "\n" is searched several times faster than one that starts with "^".
+LINE_START_SYNTAX = re.compile(r"\n[ \t]*(?:\d+(?=[.)])|(?=[-+]))")
 ESCAPE_SEQUENCE = re.compile(r"\\([!-/:-@\[-`{-~])")
 QUOTE_PREFIX = re.compile(r"\n> ?")
 BLOCK = re.compile(
@@ -26,14 +27,15 @@ BLOCK = re.compile(
 
 def escape_markdown(text: str) -> str:
     """Add a backslash to each character of `text` that a renderer would treat as syntax."""
-    return LINE_START_SYNTAX.sub(r"\1\\", MARKDOWN_SYNTAX.sub(r"\\\g<0>", text))
+    escaped_text = MARKDOWN_SYNTAX.sub(lambda match: f"\\{match[0]}", text)
+    return LINE_START_SYNTAX.sub(lambda match: f"{match[0]}\\", f"\n{escaped_text}")[1:]
 
 
 def format_callout(kind: CalloutKind, text: str, title: str = "") -> str:
     """Return `text` as an Obsidian callout, which other renderers show as a block quote."""
     heading = f"> [!{kind}] {escape_markdown(' '.join(title.split()))}".rstrip()
     lines = escape_markdown(text.replace("\r\n", "\n").replace("\r", "\n")).split("\n")
-    return "\n".join([heading, *(f"> {line}" if line else ">" for line in lines)])
+    return "\n".join([heading] + [f"> {line}" if line else ">" for line in lines])
 
 
 def format_properties(kind: PropertiesKind, properties: Mapping[str, object]) -> str:

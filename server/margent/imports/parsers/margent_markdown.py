@@ -39,12 +39,12 @@ def is_margent_markdown(text: str) -> bool:
 
 def add_exported_items(text: str, file_stem: str, parsed: ParsedImport) -> None:
     """A callout belongs to the item above it, and a note or properties to the quote above."""
-    item = ParsedItem(file_stem)
-    parsed.items.append(item)
+    item: ParsedItem | None = None
     for kind, content in read_blocks(text):
-        if kind == "item":
-            item = ParsedItem(file_stem, is_standalone=True)
+        if item is None or kind == "item":
+            item = ParsedItem(file_stem, is_standalone=kind == "item")
             parsed.items.append(item)
+        if kind == "item":
             _apply_properties(item, _ItemProperties, content, parsed)
         elif kind == "quote":
             item.highlights.append(ParsedHighlight(content))
