@@ -255,6 +255,43 @@ def upgrade() -> None:
         op.f("ix_linked_identities_user_id"), "linked_identities", ["user_id"], unique=False
     )
     op.create_table(
+        "notion_connections",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_token", sa.Text(), nullable=False),
+        sa.Column("bot_id", sa.Text(), nullable=False),
+        sa.Column("workspace_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notion_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notion_connections")),
+    )
+    op.create_table(
+        "notion_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tag_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_page_id", sa.Text(), nullable=False),
+        sa.Column("parent_page_title", sa.Text(), nullable=False),
+        sa.Column("parent_page_url", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("finished_item_count", sa.Integer(), nullable=False),
+        sa.Column("added_block_count", sa.Integer(), nullable=False),
+        sa.Column("added_highlight_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notion_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notion_jobs")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_notion_jobs_user_id")),
+    )
+    op.create_index(op.f("ix_notion_jobs_state"), "notion_jobs", ["state"], unique=False)
+    op.create_table(
         "purchases",
         sa.Column("store", sa.Text(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
@@ -528,6 +565,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_item_contents_user_id"), "item_contents", ["user_id"], unique=False)
     op.create_table(
+        "notion_item_pages",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_page_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("page_id", sa.Text(), nullable=True),
+        sa.Column("block_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_notion_item_pages_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notion_item_pages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", "parent_page_id", name=op.f("pk_notion_item_pages")),
+    )
+    op.create_index(
+        op.f("ix_notion_item_pages_user_id"), "notion_item_pages", ["user_id"], unique=False
+    )
+    op.create_table(
         "passages",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -600,6 +655,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_passages_item_id_kind"), table_name="passages")
     op.drop_index(op.f("ix_passages_highlight_id"), table_name="passages")
     op.drop_table("passages")
+    op.drop_index(op.f("ix_notion_item_pages_user_id"), table_name="notion_item_pages")
+    op.drop_table("notion_item_pages")
     op.drop_index(op.f("ix_item_contents_user_id"), table_name="item_contents")
     op.drop_table("item_contents")
     op.drop_index(op.f("ix_image_assets_user_id"), table_name="image_assets")
@@ -643,6 +700,9 @@ def downgrade() -> None:
     op.drop_table("reading_sessions")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index(op.f("ix_notion_jobs_state"), table_name="notion_jobs")
+    op.drop_table("notion_jobs")
+    op.drop_table("notion_connections")
     op.drop_index(op.f("ix_linked_identities_user_id"), table_name="linked_identities")
     op.drop_table("linked_identities")
     op.drop_table("kindle_syncs")
