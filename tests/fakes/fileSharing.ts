@@ -1,5 +1,5 @@
 import type { FileSharing } from '@/platform/fileSharing';
 
-export function createFakeFileSharing(): FileSharing {
-    return {};
+export function createFakeFileSharing(): jest.Mocked<FileSharing> {
+    return { shareFile: jest.fn().mockResolvedValue('presented') };
 }

@@ -1,3 +1,11 @@
-import type { FileSharing } from '../fileSharing';
+import { shareAsync } from 'expo-sharing';
 
-export const fileSharing: FileSharing = {};
+import type { FileSharing } from '../fileSharing';
+import { getFile } from './fileStorage';
+
+export const fileSharing: FileSharing = {
+    async shareFile(path, mimeType) {
+        await shareAsync(getFile(path).uri, { mimeType });
+        return 'presented';
+    },
+};
