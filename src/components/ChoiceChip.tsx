@@ -42,7 +42,7 @@ export const ChoiceChip: FC<ChoiceChipProps> = ({
             selected={variant === 'selected'}
             showSelectedCheck={false}
             icon={icon && (() => <Icon icon={icon} size={14} color={text} />)}
-            hitSlop={6}
+            hitSlop={7}
             onPress={handlePress}
             style={{
                 maxWidth: '100%',

@@ -21,7 +21,7 @@ export const FeaturedQuote: FC<FeaturedQuoteProps> = ({ overline, text, maxLineC
     return (
         <Box gap="m">
             <Row justifyContent="space-between" gap="m">
-                <Text variant="overline" color="brand" flexShrink={1}>
+                <Text variant="overline" color="brand" flexShrink={1} maxFontSizeMultiplier={1.4}>
                     {overline}
                 </Text>
                 <Icon icon={Quote} size={18} color="brand" strokeWidth={1} isFilled />
@@ -30,6 +30,7 @@ export const FeaturedQuote: FC<FeaturedQuoteProps> = ({ overline, text, maxLineC
                 variant={getQuoteVariant(text)}
                 color="onFeatured"
                 numberOfLines={maxLineCount}
+                maxFontSizeMultiplier={1.6}
                 textAlign={isReversed ? 'right' : 'left'}
                 style={{ writingDirection: isReversed ? 'rtl' : 'ltr' }}
             >

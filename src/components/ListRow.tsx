@@ -51,7 +51,7 @@ export const ListRow: FC<ListRowProps> = ({
                 <Box
                     flexGrow={1}
                     flexShrink={1}
-                    flexBasis={subtitle ? 120 : 'auto'}
+                    flexBasis={subtitle ? 104 : 'auto'}
                     paddingVertical="xs"
                 >
                     <Text variant="listLabel" color={color}>

@@ -100,6 +100,9 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
                     SHADOWS.level3,
                     {
                         backgroundColor: colors.surface,
+                        // In dark mode the shadow does not separate the sheet from the screen.
+                        borderTopWidth: StyleSheet.hairlineWidth,
+                        borderColor: colors.surfaceRaised,
                         borderTopLeftRadius: borderRadii.sheet,
                         borderTopRightRadius: borderRadii.sheet,
                     },
@@ -112,7 +115,13 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
                         style={{ paddingBottom: insets.bottom + spacing.xl }}
                     >
                         <Row gap="m">
-                            <Text variant="titleLarge" role="heading" flex={1} numberOfLines={2}>
+                            <Text
+                                variant="titleLarge"
+                                role="heading"
+                                flex={1}
+                                numberOfLines={2}
+                                maxFontSizeMultiplier={1.4}
+                            >
                                 {title}
                             </Text>
                             <IconButton

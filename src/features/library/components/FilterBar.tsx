@@ -62,7 +62,7 @@ export const FilterBar: FC = () => {
             </Row>
             {!isLibraryEmpty && (
                 <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-                    <Row paddingHorizontal="xl" paddingTop="m" gap="s" style={{ paddingBottom: 6 }}>
+                    <Row paddingHorizontal="xl" paddingTop="m" paddingBottom="s" gap="s">
                         {TYPE_FILTERS.map((type) => (
                             <ChoiceChip
                                 key={type}

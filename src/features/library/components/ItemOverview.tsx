@@ -32,7 +32,12 @@ export const ItemOverview: FC<{ item: ItemDetail }> = ({ item }) => {
                     <ItemCover source={{ ...item, title }} width={isNarrow ? 80 : 112} />
                 </Box>
                 <Box flex={1} gap="xs">
-                    <Text variant="overline" color="onSurfaceMuted" numberOfLines={2}>
+                    <Text
+                        variant="overline"
+                        color="onSurfaceMuted"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.4}
+                    >
                         {[t(`library.types.${item.type}`), origin].filter(Boolean).join(' · ')}
                     </Text>
                     <Text
@@ -44,7 +49,11 @@ export const ItemOverview: FC<{ item: ItemDetail }> = ({ item }) => {
                         {title}
                     </Text>
                     {item.author ? (
-                        <Text color="onSurfaceVariant" numberOfLines={3}>
+                        <Text
+                            color="onSurfaceVariant"
+                            numberOfLines={3}
+                            maxFontSizeMultiplier={1.6}
+                        >
                             {item.author}
                         </Text>
                     ) : null}

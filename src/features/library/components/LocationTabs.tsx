@@ -43,17 +43,21 @@ export const LocationTabs: FC<LocationTabsProps> = ({ selectedTab, itemCount, on
                             flexDirection="row"
                             alignItems="center"
                             minHeight={MIN_TOUCH_SIZE}
-
                             style={{ gap: 6, paddingHorizontal: tabPadding }}
                         >
                             <Text
                                 variant={isSelected ? 'labelLarge' : 'listLabel'}
                                 color={isSelected ? 'onSurface' : 'onSurfaceMuted'}
+                                maxFontSizeMultiplier={1.3}
                             >
                                 {t(`library.tabs.${tab}`)}
                             </Text>
                             {isSelected && itemCount ? (
-                                <Text variant="labelSmall" color="onSurfaceMuted">
+                                <Text
+                                    variant="labelSmall"
+                                    color="onSurfaceMuted"
+                                    maxFontSizeMultiplier={1.3}
+                                >
                                     {formatCount(itemCount)}
                                 </Text>
                             ) : null}

@@ -40,10 +40,16 @@ export const ResumePanel: FC = () => {
                     <ItemCover source={item} width={coverWidth} />
                 </Box>
                 <Box flexGrow={1} gap="xs" style={{ marginRight: coverWidth + 12 }}>
-                    <Text variant="overline" color="brand">
+                    <Text variant="overline" color="brand" maxFontSizeMultiplier={1.4}>
                         {t('library.continue', { context: item.type })}
                     </Text>
-                    <Text variant="titleLarge" color="onFeatured" numberOfLines={2} flexGrow={1}>
+                    <Text
+                        variant="titleLarge"
+                        color="onFeatured"
+                        numberOfLines={2}
+                        flexGrow={1}
+                        maxFontSizeMultiplier={1.4}
+                    >
                         {getItemTitle(item)}
                     </Text>
                     <Row gap="s" marginTop="xs">

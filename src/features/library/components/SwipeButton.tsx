@@ -36,7 +36,12 @@ export const SwipeButton: FC<ItemAction & { name: SwipeActionName }> = ({
             gap="xs"
         >
             <Icon icon={icon} color={content} />
-            <Text variant="labelSmall" color={content} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+                variant="labelSmall"
+                color={content}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+            >
                 {shortLabel}
             </Text>
         </PressableBox>

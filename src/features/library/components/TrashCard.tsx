@@ -44,7 +44,7 @@ export const TrashCard: FC<{ entry: TrashEntry }> = ({ entry }) => {
                 <Box flex={1}>
                     <SourceLine
                         source={source}
-                        maxTitleLineCount={2}
+                        maxTitleLineCount={3}
                         size={entry.entity === 'item' ? 'large' : 'small'}
                     />
                 </Box>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 
 import { HighlightCard } from '@/components/HighlightCard';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { SourcedHighlight } from '@/services/database/highlightRepository';
 
 import { MarkedText } from './MarkedText';
@@ -16,6 +17,7 @@ interface HighlightResultProps {
 
 export const HighlightResult: FC<HighlightResultProps> = ({ highlight, terms, onOpen }) => {
     const navigation = useNavigation();
+    const isNarrow = useIsNarrowLayout();
     const { id, text, note, tagIds } = highlight;
     const handlePress = (): void => {
         onOpen?.();
@@ -24,7 +26,7 @@ export const HighlightResult: FC<HighlightResultProps> = ({ highlight, terms, on
     return (
         <HighlightCard
             highlight={highlight}
-            maxLineCount={4}
+            maxLineCount={isNarrow ? 7 : 4}
             formattedText={<MarkedText text={text} terms={terms} />}
             caption={
                 <>
