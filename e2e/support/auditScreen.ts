@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-const LAYOUT_DURATION_MS = 500;
+const LAYOUT_DURATION_MS = 700;
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = 'a[href], button, input, select, textarea, [tabindex="0"]';
 

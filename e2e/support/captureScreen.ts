@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 import { auditScreen } from './auditScreen';
 
 const ANIMATION_DURATION_MS = 700;
-const THEME_CHANGE_DURATION_MS = 300;
+// Includes the message that carries the theme to the reader's frame.
+const THEME_CHANGE_DURATION_MS = 600;
 
 /**
  * Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. If SCREEN_AUDIT_DIRECTORY is

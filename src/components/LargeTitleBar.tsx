@@ -12,27 +12,21 @@ interface LargeTitleBarProps {
 
 /** The header of a tab screen. */
 export const LargeTitleBar: FC<LargeTitleBarProps> = ({ overline, title, trailing }) => (
-    <Row
-        minHeight={72}
-        paddingHorizontal="xl"
-        paddingTop="m"
-        paddingBottom="s"
-        gap="m"
-        alignItems="flex-end"
-    >
-        <Box flex={1}>
-            <Text
-                variant="overline"
-                color="onSurfaceMuted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-            >
-                {overline}
-            </Text>
-            <Text variant="displayMedium" role="heading" maxFontSizeMultiplier={1.4}>
+    <Box paddingHorizontal="xl" paddingTop="m" paddingBottom="s">
+        <Text
+            variant="overline"
+            color="onSurfaceMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+        >
+            {overline}
+        </Text>
+        <Row gap="m" alignItems="flex-end">
+            <Text variant="displayMedium" role="heading" flex={1} maxFontSizeMultiplier={1.4}>
                 {title}
             </Text>
-        </Box>
-        {trailing}
-    </Row>
+            {/* A 44-point control is taller than the title's line, and must not move the title. */}
+            <Box style={{ marginTop: -4 }}>{trailing}</Box>
+        </Row>
+    </Box>
 );

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { DISABLED_OPACITY } from '@/theme/theme';
@@ -9,6 +10,10 @@ import { Icon, type LucideIcon } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
+
+// `value` and `trailing` move to their own line if the text would be narrower than these widths.
+const MIN_LABEL_WIDTH = 56;
+const MIN_SUBTITLE_WIDTH = 104;
 
 export interface ListRowProps {
     icon: LucideIcon;
@@ -37,6 +42,8 @@ export const ListRow: FC<ListRowProps> = ({
     isDestructive,
     isDisabled,
 }) => {
+    const { fontScale } = useWindowDimensions();
+    const minTextWidth = (subtitle ? MIN_SUBTITLE_WIDTH : MIN_LABEL_WIDTH) * fontScale;
     const color = isDestructive ? 'error' : 'onSurface';
     const content = (
         <Row
@@ -51,7 +58,7 @@ export const ListRow: FC<ListRowProps> = ({
                 <Box
                     flexGrow={1}
                     flexShrink={1}
-                    flexBasis={subtitle ? 104 : 'auto'}
+                    flexBasis={subtitle || trailing ? minTextWidth : 'auto'}
                     paddingVertical="xs"
                 >
                     <Text variant="listLabel" color={color}>

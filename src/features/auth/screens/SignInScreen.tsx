@@ -4,6 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Box } from '@/components/Box';
@@ -21,9 +22,13 @@ import { SignInIllustration } from '../components/SignInIllustration';
 import { describeSignInError } from '../describeSignInError';
 import { useRequestCode } from '../hooks/useEmailSignIn';
 
+// In a shorter window, the illustration would push the form off the screen.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 620;
+
 export const SignInScreen: FC = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { height, fontScale } = useWindowDimensions();
     const expiredEmail = useSessionStore((state) => state.expiredEmail);
     const [email, setEmail] = useState(expiredEmail ?? '');
     const codeRequest = useRequestCode();
@@ -48,7 +53,7 @@ export const SignInScreen: FC = () => {
                     <Text variant="titleLarge">{t('common.appName')}</Text>
                 </Row>
                 <Box flexGrow={1} justifyContent="center" gap="xxl" paddingVertical="m">
-                    <SignInIllustration />
+                    {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <SignInIllustration />}
                     <Box alignItems="center" gap="xs">
                         <Text
                             variant="displayMedium"
@@ -58,7 +63,11 @@ export const SignInScreen: FC = () => {
                         >
                             {t('auth.headline')}
                         </Text>
-                        <Text color="onSurfaceVariant" textAlign="center" maxWidth={260}>
+                        <Text
+                            color="onSurfaceVariant"
+                            textAlign="center"
+                            maxWidth={260 * fontScale}
+                        >
                             {t('auth.tagline')}
                         </Text>
                     </Box>

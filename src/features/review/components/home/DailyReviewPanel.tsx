@@ -23,8 +23,9 @@ const COMPACT_LAYOUT = { ringDiameter: 104, maxCoverCount: 3 };
 export const DailyReviewPanel: FC<{ overview: ReviewOverview }> = ({ overview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { width, fontScale } = useWindowDimensions();
     const { ringDiameter, maxCoverCount } =
-        useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+        width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
     const { queue, gradedCount } = overview;
     const totalCount = gradedCount + queue.length;
@@ -47,7 +48,7 @@ export const DailyReviewPanel: FC<{ overview: ReviewOverview }> = ({ overview })
                     <Text variant="titleLarge" color="onFeatured" maxFontSizeMultiplier={1.4}>
                         {t(`review.home.${phase}.title`, { gradedCount, totalCount })}
                     </Text>
-                    <Text variant="bodySmall" color="onFeaturedMuted">
+                    <Text variant="bodySmall" color="onFeaturedMuted" maxFontSizeMultiplier={1.6}>
                         {t(`review.home.${phase}.duration`, {
                             count: estimateReviewMinutes(queue.length),
                         })}
