@@ -31,6 +31,8 @@ export const ItemReader: FC<{ item: Item; reference: PassageReference }> = ({
     if (content.data && highlights.data) {
         return (
             <DocumentReader
+                // A page renders its content once, so a transcript that arrives later needs a new one.
+                key={content.data.transcript?.length ?? 0}
                 document={{ item, content: content.data, highlights: highlights.data }}
                 initialPassage={findPassage(highlights.data, reference)}
             />

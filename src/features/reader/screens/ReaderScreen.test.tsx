@@ -125,3 +125,13 @@ it('refuses the page an image that does not belong to the item', async () => {
     await sendPageMessage({ type: 'resourceRequest', requestId: 1, resource });
     expect(hostMessages.at(-1)).toEqual({ type: 'resource', requestId: 1, base64: null });
 });
+
+it('loads the page again when a video gains its transcript', async () => {
+    const { store, itemId } = await renderReader({ type: 'video' });
+    const body = { contentHtml: '', transcript: [{ start: 0, text: 'Hello.' }], imageUrls: [] };
+    mockApi({ [`GET /items/${itemId}/content`]: { body } });
+    await act(() =>
+        setFields(store, 'item', itemId, { contentUpdatedAt: new Date().toISOString() }),
+    );
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});
