@@ -121,6 +121,7 @@ test('Notion without pages', async ({ page }) => {
     await captureExport(page, 'notion-revoked', 'Connect again');
 
     await page.route(PAGES_URL, () => undefined);
-    await searchField.pressSequentially(' notes\n');
+    await searchField.fill('Reading notes');
+    await searchField.press('Enter');
     await captureScreen(page, 'export-notion-pages-loading');
 });

@@ -8,10 +8,13 @@ from pydantic import ValidationError
 
 from dev.notion.schemas import MAX_ARRAY_LENGTH, AppendBlocksRequest, CreatePageRequest
 from dev.notion.workspace import BOT_ID, Json, RequestError, Workspace
+from margent.core.rate_limits import limiter
 
 MAX_PAYLOAD_BYTES = 500_000
 
 blueprint = Blueprint("notion", __name__, url_prefix="/dev/notion/v1")
+# Margent's own limiter would replace Retry-After with the end of its one-minute window.
+limiter.exempt(blueprint)
 workspaces_by_token: defaultdict[str, Workspace] = defaultdict(Workspace)
 
 

@@ -71,7 +71,7 @@ def _build_note(owner_key: str, note: str) -> Iterator[Block]:
         yield Block(f"{owner_key}/note/{index}/{hash_text(text)}", "callout", text, NOTE_STYLE)
 
 
-def _build_details(owner_key: str, label: str, tag_names: list[str]) -> Iterator[Block]:
+def _build_details(owner_key: str, label: str, tag_names: Iterable[str]) -> Iterator[Block]:
     text = " · ".join(filter(None, [label, *(f"#{name}" for name in tag_names)]))
     if text:
         yield Block(f"{owner_key}/details/{hash_text(text)}", "paragraph", text, DETAIL_STYLE)

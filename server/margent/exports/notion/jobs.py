@@ -1,5 +1,6 @@
 """The life cycle of a Notion export. A job that is interrupted is run again from its start."""
 
+import logging
 from collections.abc import Sequence
 from contextlib import suppress
 from datetime import timedelta
@@ -22,6 +23,8 @@ from margent.sync.records import lock_user
 MAX_ATTEMPT_COUNT = 5
 # Also the delay after a transient error. Notion's request budget renews every 60 seconds.
 STALLED_JOB_AGE = timedelta(seconds=60)
+
+logger = logging.getLogger(__name__)
 
 
 def find_job(user_id: UUID) -> NotionJob | None:
@@ -70,7 +73,9 @@ def run_job(user_id: UUID) -> None:
         try:
             _write_pages(job)
         except NotionError as error:
-            if not error.is_transient:
+            if error.is_transient:
+                logger.warning("Notion job %s is paused", job.id, exc_info=error)
+            else:
                 _fail_job(job, error.error_code)
 
 
