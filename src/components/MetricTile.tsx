@@ -34,9 +34,11 @@ export const MetricTile: FC<MetricTileProps> = ({ value, label, detail, icon, is
                 isFilled={isAccented}
             />
         </Row>
-        <Text variant="labelMedium">{label}</Text>
+        <Text variant="labelMedium" maxFontSizeMultiplier={1.6}>
+            {label}
+        </Text>
         {detail ? (
-            <Text variant="labelSmall" color="onSurfaceMuted">
+            <Text variant="labelSmall" color="onSurfaceMuted" maxFontSizeMultiplier={1.6}>
                 {detail}
             </Text>
         ) : null}

@@ -5,6 +5,7 @@ import { Box } from '@/components/Box';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatDuration, splitDuration } from '@/i18n/formatDuration';
 
 import { ReadingTrend } from './ReadingTrend';
@@ -14,6 +15,7 @@ import type { ReadingSummary } from '../readingSummary';
 /** The ring of days read beside the total reading time, for a featured surface. */
 export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary }) => {
     const { t } = useTranslation();
+    const isNarrow = useIsNarrowLayout();
     const { period, totalMinutes, readDayCount } = summary;
     const dayCount = PERIOD_DAY_COUNTS[period];
     return (
@@ -29,7 +31,7 @@ export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary })
                 </ProgressRing>
             </Box>
             <Box flexGrow={1} flexBasis={116} gap="xxs">
-                <Text variant="overline" color="brand">
+                <Text variant="overline" color="brand" maxFontSizeMultiplier={1.4}>
                     {t('stats.readingTime')}
                 </Text>
                 <Row
@@ -42,16 +44,16 @@ export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary })
                     {splitDuration(totalMinutes).map(({ value, unit }) => (
                         <Row key={unit} alignItems="baseline" gap="xs">
                             <Text
-                                variant="displayLarge"
+                                variant={isNarrow ? 'headline' : 'displayLarge'}
                                 color="onFeatured"
-                                maxFontSizeMultiplier={1.2}
+                                maxFontSizeMultiplier={1.6}
                             >
                                 {value}
                             </Text>
                             <Text
-                                variant="titleLarge"
+                                variant={isNarrow ? 'titleMedium' : 'titleLarge'}
                                 color="onFeaturedMuted"
-                                maxFontSizeMultiplier={1.2}
+                                maxFontSizeMultiplier={1.6}
                             >
                                 {unit}
                             </Text>

@@ -23,7 +23,12 @@ export const ReadingTrend: FC<{ summary: ReadingSummary }> = ({ summary }) => {
     return (
         <Row gap="xs">
             {icon && <Icon icon={icon} size={14} color="onFeaturedMuted" />}
-            <Text variant="bodySmall" color="onFeaturedMuted" flexShrink={1}>
+            <Text
+                variant="bodySmall"
+                color="onFeaturedMuted"
+                flexShrink={1}
+                maxFontSizeMultiplier={1.6}
+            >
                 {t(`stats.trend.${trend}`, { duration, period })}
             </Text>
         </Row>

@@ -27,9 +27,11 @@ export const RetentionPanel: FC<{ counts: PeriodCounts }> = ({ counts }) => {
     const fraction = recalledCount / reviewCount;
     return (
         <SurfacePanel gap="m">
-            <Row justifyContent="space-between" flexWrap="wrap">
+            <Row justifyContent="space-between" flexWrap="wrap" columnGap="m">
                 {header}
-                <Text variant="headline">{formatPercent(fraction)}</Text>
+                <Text variant="headline" maxFontSizeMultiplier={1.4}>
+                    {formatPercent(fraction)}
+                </Text>
             </Row>
             <ProgressLine fraction={fraction} />
             <Text variant="bodySmall" color="onSurfaceMuted">
