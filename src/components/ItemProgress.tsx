@@ -25,7 +25,7 @@ export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
             {!item.hasContent && (
                 <IconLabel
                     icon={Highlighter}
-                    label={t('library.highlightCount', { count: item.highlightCount })}
+                    label={t('common.highlightCount', { count: item.highlightCount })}
                 />
             )}
             {item.hasContent && !item.isRead && (

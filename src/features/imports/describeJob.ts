@@ -4,9 +4,12 @@ import type { ImportJob } from './types';
 
 /** Returns the main count of the records that `job` adds, such as "12 highlights". */
 export function describeAdditions({ counts, summary }: ImportJob): string {
-    if (counts.highlightCount > 0) return t('imports.highlights', { count: counts.highlightCount });
+    if (counts.highlightCount > 0)
+        return t('common.highlightCount', { count: counts.highlightCount });
     if (counts.itemCount === 0) return t('imports.notes', { count: counts.noteCount });
-    return t(summary.hasOnlyBooks ? 'imports.books' : 'imports.items', { count: counts.itemCount });
+    return t(summary.hasOnlyBooks ? 'imports.books' : 'common.itemCount', {
+        count: counts.itemCount,
+    });
 }
 
 /** Returns the source and file of `job`, such as "Kindle · My Clippings.txt". */

@@ -6,5 +6,5 @@ import type { Topic } from './types';
 export function describeTopicSize({ highlightIds, itemIds }: Topic): string[] {
     const sources = t('search.topics.sourceCount', { count: itemIds.length });
     if (highlightIds.length === 0) return [sources];
-    return [t('library.highlightCount', { count: highlightIds.length }), sources];
+    return [t('common.highlightCount', { count: highlightIds.length }), sources];
 }

@@ -27,7 +27,7 @@ export const ItemSummaryList: FC<Pick<ImportJob, 'summary'>> = ({ summary }) => 
                                 flexShrink={0}
                                 maxFontSizeMultiplier={1.3}
                             >
-                                {t('imports.highlights', { count: item.highlightCount })}
+                                {t('common.highlightCount', { count: item.highlightCount })}
                             </Text>
                         )}
                     </Row>

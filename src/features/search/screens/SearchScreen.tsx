@@ -26,8 +26,8 @@ export const SearchScreen: FC = () => {
 
     const overline = counts?.itemCount
         ? [
-              t('library.highlightCount', { count: counts.highlightCount }),
-              t('tags.itemCount', { count: counts.itemCount }),
+              t('common.highlightCount', { count: counts.highlightCount }),
+              t('common.itemCount', { count: counts.itemCount }),
           ].join(' · ')
         : t('search.overline');
     const modeOptions = SEARCH_MODES.map((mode) => ({
