@@ -1,11 +1,11 @@
 import Quote from 'lucide-react-native/icons/quote';
 import type { FC } from 'react';
 
+import { useQuoteVariant } from '@/hooks/useQuoteVariant';
 import { isRightToLeft } from '@/utils/textDirection';
 
 import { Box } from './Box';
 import { Icon } from './Icon';
-import { getQuoteVariant } from './quoteVariant';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -17,6 +17,7 @@ interface FeaturedQuoteProps {
 
 /** The overline and text of a highlight, for a featured surface. */
 export const FeaturedQuote: FC<FeaturedQuoteProps> = ({ overline, text, maxLineCount }) => {
+    const variant = useQuoteVariant(text);
     const isReversed = isRightToLeft(text);
     return (
         <Box gap="m">
@@ -27,10 +28,9 @@ export const FeaturedQuote: FC<FeaturedQuoteProps> = ({ overline, text, maxLineC
                 <Icon icon={Quote} size={18} color="brand" strokeWidth={1} isFilled />
             </Row>
             <Text
-                variant={getQuoteVariant(text)}
+                variant={variant}
                 color="onFeatured"
                 numberOfLines={maxLineCount}
-                maxFontSizeMultiplier={1.6}
                 textAlign={isReversed ? 'right' : 'left'}
                 style={{ writingDirection: isReversed ? 'rtl' : 'ltr' }}
             >

@@ -1,4 +1,5 @@
 import type { FC, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/theme/theme';
 
@@ -7,6 +8,8 @@ import { Icon, type LucideIcon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
+// `trailing` moves to its own line if the text would be narrower than this.
+const MIN_TEXT_WIDTH = 116;
 const TONE_COLORS = {
     neutral: { background: 'surfaceVariant', title: 'onSurface' },
     accent: { background: 'accentContainer', title: 'accent' },
@@ -27,26 +30,43 @@ export const InlineBanner: FC<InlineBannerProps> = ({
     detail,
     tone = 'neutral',
     trailing,
-}) => (
-    <Row
-        role={tone === 'error' ? 'alert' : 'status'}
-        paddingLeft="l"
-        paddingRight={trailing ? 's' : 'l'}
-        gap="m"
-        borderRadius="control"
-        backgroundColor={TONE_COLORS[tone].background}
-    >
-        <Icon icon={icon} color={TONE_COLORS[tone].title} />
-        <Box flex={1} paddingVertical="m">
-            <Text variant="labelMedium" color={TONE_COLORS[tone].title}>
-                {title}
-            </Text>
-            {detail ? (
-                <Text variant="bodySmall" color="onSurfaceVariant">
-                    {detail}
-                </Text>
-            ) : null}
-        </Box>
-        {trailing}
-    </Row>
-);
+}) => {
+    const { fontScale } = useWindowDimensions();
+    const colors = TONE_COLORS[tone];
+    return (
+        <Row
+            role={tone === 'error' ? 'alert' : 'status'}
+            paddingLeft="l"
+            paddingRight={trailing ? 's' : 'l'}
+            gap="m"
+            borderRadius="control"
+            backgroundColor={colors.background}
+        >
+            <Icon icon={icon} color={colors.title} />
+            <Row
+                flex={1}
+                flexWrap="wrap"
+                justifyContent="flex-end"
+                columnGap="m"
+                paddingVertical="s"
+            >
+                <Box
+                    flexGrow={1}
+                    flexShrink={1}
+                    flexBasis={MIN_TEXT_WIDTH * fontScale}
+                    paddingVertical="xs"
+                >
+                    <Text variant="labelMedium" color={colors.title}>
+                        {title}
+                    </Text>
+                    {detail ? (
+                        <Text variant="bodySmall" color="onSurfaceVariant">
+                            {detail}
+                        </Text>
+                    ) : null}
+                </Box>
+                {trailing}
+            </Row>
+        </Row>
+    );
+};

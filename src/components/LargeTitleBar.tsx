@@ -26,7 +26,9 @@ export const LargeTitleBar: FC<LargeTitleBarProps> = ({ overline, title, trailin
                 {title}
             </Text>
             {/* A 44-point control is taller than the title's line, and must not move the title. */}
-            <Box style={{ marginTop: -4 }}>{trailing}</Box>
+            <Box maxWidth="56%" style={{ marginTop: -4 }}>
+                {trailing}
+            </Box>
         </Row>
     </Box>
 );

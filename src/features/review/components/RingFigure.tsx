@@ -9,7 +9,7 @@ export const RingFigure: FC<{ value: number; unit: string }> = ({ value, unit })
         <Text variant="displayLarge" color="onFeatured" allowFontScaling={false}>
             {value}
         </Text>
-        <Text variant="labelSmall" color="onFeaturedMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="labelSmall" color="onFeaturedMuted" maxFontSizeMultiplier={1.1}>
             {unit}
         </Text>
     </Box>

@@ -35,7 +35,6 @@ export const SyncStatusBadge: FC = () => {
             aria-label={t('settings.sync.syncNow', { status: label })}
             onPress={() => syncScheduler.requestSync()}
             minHeight={MIN_TOUCH_SIZE}
-            maxWidth="56%"
             justifyContent="center"
         >
             <Row

@@ -6,9 +6,9 @@ import { AccessibilityInfo } from 'react-native';
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { QuoteBlock } from '@/components/QuoteBlock';
-import { getQuoteVariant } from '@/components/quoteVariant';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useQuoteVariant } from '@/hooks/useQuoteVariant';
 import type { Highlight } from '@/services/api/types';
 
 import { RecallMask } from './RecallMask';
@@ -24,6 +24,7 @@ interface CardQuoteProps {
 /** The text of a card. It is also announced, so a screen reader's focus can stay on the grades. */
 export const CardQuote: FC<CardQuoteProps> = ({ highlight, recallPhase }) => {
     const { t } = useTranslation();
+    const variant = useQuoteVariant(highlight.text);
     const isMasked = recallPhase !== 'off';
     const isHidden = recallPhase === 'hidden';
     const words = useMemo(
@@ -38,7 +39,7 @@ export const CardQuote: FC<CardQuoteProps> = ({ highlight, recallPhase }) => {
     }, [spokenText]);
 
     if (!isMasked) {
-        return <QuoteBlock highlight={highlight} variant={getQuoteVariant(highlight.text)} />;
+        return <QuoteBlock highlight={highlight} variant={variant} />;
     }
     const hiddenWords = words.filter((word) => word.isHidden);
     const hintKey = hiddenWords.every((word) => word.isUnspaced)

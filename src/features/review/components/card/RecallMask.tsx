@@ -2,8 +2,8 @@ import { type FC, Fragment } from 'react';
 
 import { Box } from '@/components/Box';
 import { QuoteBlock } from '@/components/QuoteBlock';
-import { getQuoteVariant } from '@/components/quoteVariant';
 import { Text } from '@/components/Text';
+import { useQuoteVariant } from '@/hooks/useQuoteVariant';
 import type { Highlight } from '@/services/api/types';
 import { HIGHLIGHT_COLORS } from '@/theme/highlightColors';
 import { useAppTheme } from '@/theme/theme';
@@ -23,7 +23,7 @@ export const RecallMask: FC<RecallMaskProps> = ({ highlight, words, isRevealed }
     const { colors, borderRadii } = useAppTheme();
     const { text, color } = highlight;
     const { fill, swatch } = HIGHLIGHT_COLORS[color];
-    const variant = getQuoteVariant(text);
+    const variant = useQuoteVariant(text);
 
     // Only a view can have rounded corners, but a row of views is slow for long text and supports
     // neither line breaks nor bidirectional text. Those take spans of one Text.
