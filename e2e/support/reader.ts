@@ -6,7 +6,7 @@ import { getItemRow } from './library';
 
 export const SAMPLE_ARTICLE_TITLE = 'The Case for Reading Slowly';
 
-export function getReaderFrame(page: Page) {
+function getReaderFrame(page: Page) {
     return page.frameLocator('iframe:visible');
 }
 

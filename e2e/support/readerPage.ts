@@ -40,8 +40,6 @@ export const DEFAULT_APPEARANCE: PageAppearance = {
 };
 
 export type PageDocument = Partial<ArticleSource> | { format: 'epub' | 'pdf'; file: Buffer };
-export type ReaderPage = Awaited<ReturnType<typeof openReaderPage>>;
-
 function buildSource(document: PageDocument): OpenMessage['source'] {
     if ('file' in document)
         return { format: document.format, fileSize: document.file.length, pageLabel: strings.page };

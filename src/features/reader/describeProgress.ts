@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { formatPercent } from '@/i18n/formatNumber';
 import type { Item } from '@/services/api/types';
 import { formatRemainingTime, getHostName } from '@/utils/itemLabels';
 import type { ReadingLocation } from '@reader/protocol/pageMessages';
@@ -20,7 +21,7 @@ export function describeProgress(
 
     const percent = Math.round(progress * 100);
     const time = formatRemainingTime({ ...item, progress });
-    if (time === null || percent === 100) return t('reader.progress', { percent });
+    if (time === null || percent === 100) return formatPercent(progress);
     return percent === 0
         ? t('reader.readingTime', { time })
         : t('reader.progressAndTime', { percent, time });

@@ -7,6 +7,7 @@ import { Box } from '@/components/Box';
 import { ModalSheet } from '@/components/ModalSheet';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { formatPercent } from '@/i18n/formatNumber';
 import { ZOOM_RANGE } from '@reader/protocol/hostMessages';
 
 import type { PageSheetProps } from './ContentsSheet';
@@ -40,9 +41,7 @@ export const AppearanceSheet: FC<PageSheetProps> = ({ channel, hasPages, ...shee
                         label={t('reader.appearance.zoom')}
                         value={zoom}
                         step={0.25}
-                        formatValue={(value) =>
-                            t('reader.progress', { percent: Math.round(value * 100) })
-                        }
+                        formatValue={formatPercent}
                         onCommit={(value) => channel.sendMessage({ type: 'setZoom', zoom: value })}
                     />
                     {themePicker}

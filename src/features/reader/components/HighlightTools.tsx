@@ -1,10 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { copyTextWithToast } from '@/components/copyText';
 import { TextEditSheet } from '@/components/TextEditSheet';
-import { showToast } from '@/components/toast';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useUpdateRecord } from '@/hooks/useUpdateRecord';
@@ -60,7 +58,7 @@ export const HighlightTools: FC<{ channel: ReaderChannel; document: ReaderDocume
         const text = (highlight ? [highlight] : selection.passages)
             .map((passage) => passage.text)
             .join('\n');
-        if (await setStringAsync(text)) showToast({ message: t('reader.menu.copied'), icon: Copy });
+        await copyTextWithToast(text);
     };
     usePageMessage(channel, 'menu', (message) => setTarget(message.target));
     useBackButton(target !== null, closeMenu);

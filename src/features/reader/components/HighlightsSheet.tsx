@@ -2,13 +2,12 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
 import { HighlightCard } from '@/components/HighlightCard';
 import { ModalSheet } from '@/components/ModalSheet';
 import { StatusView } from '@/components/StatusView';
-import { Text } from '@/components/Text';
-import { formatShortDate } from '@/i18n/formatDate';
 import type { Highlight } from '@/services/api/types';
+
+import { HighlightCaption } from './HighlightCaption';
 
 interface HighlightsSheetProps {
     highlights: Highlight[];
@@ -43,18 +42,3 @@ export const HighlightsSheet: FC<HighlightsSheetProps> = ({
         </ModalSheet>
     );
 };
-
-const HighlightCaption: FC<{ highlight: Highlight }> = ({
-    highlight: { note, locationLabel, createdAt },
-}) => (
-    <Box gap="s">
-        {note !== '' && (
-            <Text variant="annotation" color="onSurfaceVariant" numberOfLines={4}>
-                {note}
-            </Text>
-        )}
-        <Text variant="labelSmall" color="onSurfaceMuted" numberOfLines={1}>
-            {locationLabel || formatShortDate(new Date(createdAt))}
-        </Text>
-    </Box>
-);

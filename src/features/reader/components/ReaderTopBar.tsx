@@ -1,16 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Info from 'lucide-react-native/icons/info';
-import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type FC } from 'react';
 
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TopAppBar } from '@/components/TopAppBar';
-import { ItemMenu } from '@/features/library/components/ItemMenu';
-import { useItemActions } from '@/features/library/hooks/useItemActions';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { type ItemSummary, listItemSummaries } from '@/services/database/itemRepository';
+import { listItemSummaries } from '@/services/database/itemRepository';
+
+import { ItemButtons } from './ItemButtons';
 
 export const ReaderTopBar: FC<{ itemId: string; status: string }> = ({ itemId, status }) => {
     const summary = useLocalQuery({
@@ -33,41 +28,5 @@ export const ReaderTopBar: FC<{ itemId: string; status: string }> = ({ itemId, s
             }
             trailing={summary && <ItemButtons item={summary} />}
         />
-    );
-};
-
-const ItemButtons: FC<{ item: ItemSummary }> = ({ item }) => {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const { archive } = useItemActions()(item);
-    const detailsAction = {
-        icon: Info,
-        label: t('library.actions.details'),
-        onPress: () => navigation.navigate('ItemDetail', { itemId: item.id }),
-    };
-    const handleArchive = (): void => {
-        archive.onPress();
-        if (item.location !== 'archive') navigation.goBack();
-    };
-
-    return (
-        <>
-            {item.hasContent && (
-                <IconButton icon={archive.icon} label={archive.label} onPress={handleArchive} />
-            )}
-            <IconButton
-                icon={Ellipsis}
-                label={t('library.actions.menu')}
-                onPress={() => setIsMenuOpen(true)}
-            />
-            <ItemMenu
-                item={item}
-                screenActions={[detailsAction]}
-                isOpen={isMenuOpen}
-                onClose={() => setIsMenuOpen(false)}
-                onDelete={() => navigation.goBack()}
-            />
-        </>
     );
 };

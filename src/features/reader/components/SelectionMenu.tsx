@@ -6,13 +6,13 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
-import { Icon, type LucideIcon } from '@/components/Icon';
 import { PressableBox } from '@/components/PressableBox';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import type { HighlightColor } from '@/services/api/types';
 import { HIGHLIGHT_COLORS } from '@/theme/highlightColors';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
+
+import { MenuButton } from './MenuButton';
 
 const COLORS = Object.keys(HIGHLIGHT_COLORS) as HighlightColor[];
 
@@ -77,25 +77,3 @@ export const SelectionMenu: FC<SelectionMenuProps> = ({
         </Row>
     );
 };
-
-const MenuButton: FC<{ icon: LucideIcon; label: string; onPress: () => void }> = ({
-    icon,
-    label,
-    onPress,
-}) => (
-    <PressableBox
-        onPress={onPress}
-        flexGrow={1}
-        minWidth={MIN_TOUCH_SIZE}
-        height="100%"
-        paddingHorizontal="s"
-        alignItems="center"
-        justifyContent="center"
-        gap="xxs"
-    >
-        <Icon icon={icon} size={18} color="onFeatured" />
-        <Text variant="navigationLabel" color="onFeatured" maxFontSizeMultiplier={1.2}>
-            {label}
-        </Text>
-    </PressableBox>
-);
