@@ -10,6 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { InlineBanner } from '@/components/InlineBanner';
 import { ProgressPanel } from '@/components/ProgressPanel';
 import { ScrollBody } from '@/components/ScrollBody';
+import { formatPercent } from '@/i18n/formatNumber';
 
 import { describeNotionError } from '../describeNotionError';
 import { useCancelNotionExport } from '../hooks/useNotion';
@@ -33,12 +34,12 @@ export const NotionProgress: FC<NotionProgressProps> = ({ job, isUnreachable }) 
                 <ProgressPanel
                     fraction={fraction}
                     icon={NotebookText}
-                    ringLabel={t('exports.notion.progress.percent', { fraction })}
+                    ringLabel={formatPercent(fraction)}
                     title={t('exports.notion.progress.title')}
                     detail={t('exports.notion.progress.detail', {
                         finishedCount: job.finishedItemCount,
-                        items: t('exports.itemCount', { count: job.itemCount }),
-                        highlights: t('exports.highlightCount', { count: job.addedHighlightCount }),
+                        items: t('common.itemCount', { count: job.itemCount }),
+                        highlights: t('common.highlightCount', { count: job.addedHighlightCount }),
                     })}
                 />
                 <InlineBanner icon={isUnreachable ? WifiOff : Info} {...notice} />

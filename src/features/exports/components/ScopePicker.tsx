@@ -28,8 +28,8 @@ export const ScopePicker: FC<ScopePickerProps> = ({ tag, onChange }) => {
     const describeCounts = (counts?: ScopeCounts): string | undefined =>
         counts &&
         t('exports.scope.summary', {
-            highlights: t('exports.highlightCount', { count: counts.highlightCount }),
-            items: t('exports.itemCount', { count: counts.itemCount }),
+            highlights: t('common.highlightCount', { count: counts.highlightCount }),
+            items: t('common.itemCount', { count: counts.itemCount }),
         });
     const handleTagSelect = (selectedTag: Tag): void => {
         onChange(selectedTag);
