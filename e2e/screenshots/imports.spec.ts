@@ -129,6 +129,23 @@ test('token import', async ({ page }) => {
     await captureState(page, 'Readwise didn’t let us in', 'invalid-token');
 });
 
+test('job that does not load', async ({ page }) => {
+    await previewClippings(page);
+    await expect(page.getByText('Ready to import')).toBeVisible();
+    // A new page load empties the query cache, which holds the job.
+    await page.goto('/');
+    await openImportScreen(page);
+    const jobUrl = /\/imports\/[\da-f-]{36}$/;
+    await page.route(jobUrl, (route) => route.abort());
+    await pressButton(page, /^12 highlights to confirm/);
+    await captureState(page, 'Something went wrong', 'job-error');
+
+    await page.route(jobUrl, () => {});
+    await pressButton(page, 'Retry');
+    await expect(page.getByText('Something went wrong')).toBeHidden();
+    await captureScreen(page, 'import-job-loading');
+});
+
 test('Kindle sync', async ({ page }) => {
     const highlights = [{ text: 'Simplify, simplify.', note: '', color: '', page: '' }];
     const books = [{ title: 'Walden', author: 'Thoreau', highlights }];

@@ -8,12 +8,15 @@ import { openInReader, SAMPLE_ARTICLE_TITLE } from '../support/reader';
 import {
     addHighlights,
     addThemedHighlights,
+    getResult,
     interruptRequests,
     openScannedHighlight,
     SCANNED_TEXT,
     searchLibrary,
     selectSearchMode,
+    serveGeneratedAnswer,
     submitQuery,
+    syncLapsedStatus,
 } from '../support/search';
 
 async function captureWithText(page: Page, name: string, text: string | RegExp) {
@@ -27,6 +30,7 @@ test('keyword search', async ({ page, context }) => {
     await captureWithText(page, 'search-keyword', /^Highlights · /);
 
     await submitQuery(page, 'worth');
+    await expect(getResult(page, 'It is a narrow mind')).toBeHidden();
     await captureWithText(page, 'search-full-text', 'In the full text');
 
     await submitQuery(page, 'zeppelin');
@@ -74,6 +78,13 @@ test('ask', async ({ page }) => {
     await captureScreen(page, 'search-loading');
 });
 
+test('generated answer', async ({ page }) => {
+    await openNewAccount(page, 'library');
+    await serveGeneratedAnswer(page);
+    await searchLibrary(page, 'Ask', 'How do I make a habit stick?');
+    await captureWithText(page, 'search-ask-generated', 'AI answer');
+});
+
 test('ask in the reader', async ({ page, context }) => {
     await openNewAccount(page, 'library');
     await openInReader(page, SAMPLE_ARTICLE_TITLE);
@@ -94,6 +105,15 @@ test('ask in the reader', async ({ page, context }) => {
     await captureWithText(page, 'ask-sheet-offline', 'Ask needs a connection');
 });
 
+test('ask in the reader without a subscription', async ({ page }) => {
+    const account = await openNewAccount(page, 'library');
+    await openInReader(page, SAMPLE_ARTICLE_TITLE);
+    // For a user who has already lapsed, this button opens the Paywall instead of the sheet.
+    await pressButton(page, 'Ask AI');
+    await syncLapsedStatus(page, account);
+    await captureWithText(page, 'ask-sheet-lapsed', 'Included with a subscription');
+});
+
 test('topics', async ({ page }) => {
     await addThemedHighlights(await openNewAccount(page, 'library'));
     await searchLibrary(page, 'Topics', '');
@@ -101,6 +121,14 @@ test('topics', async ({ page }) => {
 
     await pressButton(page, /Largest topic/);
     await captureWithText(page, 'search-topic', 'Practice this topic');
+});
+
+test('no clear topics', async ({ page }) => {
+    await openNewAccount(page, 'library');
+    const json = { topics: [], isLibraryTooSmall: false };
+    await page.route('**/topics', (route) => route.fulfill({ json }));
+    await searchLibrary(page, 'Topics', '');
+    await captureWithText(page, 'search-topics-none', 'No clear topics yet');
 });
 
 test('small library', async ({ page }) => {
@@ -143,6 +171,13 @@ test('cleanup and tag suggestions', async ({ page, context }) => {
     await pressButton(page, 'Accept');
     await pressButton(page, 'Clean up text');
     await captureWithText(page, 'cleanup-not-needed', 'Nothing to clean up');
+});
+
+test('failed tag suggestions', async ({ page }) => {
+    const account = await openNewAccount(page, 'empty');
+    await interruptRequests(page, '/tag-suggestions', 'fail');
+    await openScannedHighlight(page, account);
+    await captureWithText(page, 'tag-suggestions-failed', 'Couldn’t suggest tags');
 });
 
 test('custom instructions', async ({ page }) => {

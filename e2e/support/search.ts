@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import type { Answer } from '@/features/search/types';
 import { readData } from '@/services/api/client';
 
 import type { Account } from './accounts';
 import { openTab, pressButton } from './app';
+import { createDevice } from './device';
+import { API_URL } from './environment';
 import evaluationSet from '../../server/benchmarks/search_data/meaning.json';
 
 type ModeName = 'Keyword' | 'Meaning' | 'Ask' | 'Topics';
@@ -61,6 +64,53 @@ export async function openScannedHighlight(page: Page, account: Account) {
     await addHighlights(account, [SCANNED_TEXT]);
     await searchLibrary(page, 'Keyword', 'rnind');
     await pressButton(page, /dread- ful/);
+}
+
+/** Responds to /ask as a server with a language model endpoint does. */
+export function serveGeneratedAnswer(page: Page) {
+    const sources = [
+        {
+            sentence: 'James advises allowing no exceptions until a habit has taken root.',
+            text: 'Never suffer an exception to occur till the new habit is securely rooted in your life.',
+            title: 'The Principles of Psychology',
+            author: 'William James',
+        },
+        {
+            sentence: 'Marcus Aurelius adds that the thoughts you repeat become your character.',
+            text: 'Such as are thy habitual thoughts, such also will be the character of thy mind.',
+            title: 'Meditations',
+            author: 'Marcus Aurelius',
+        },
+    ].map((source, index) => ({
+        ...source,
+        number: index + 1,
+        itemId: 'item',
+        highlightId: 'highlight',
+    }));
+    const json: Answer = {
+        mode: 'generated',
+        answer: sources.map(({ sentence, number }) => `${sentence} [${number}]`).join(' '),
+        segments: sources.map(({ sentence, number }) => ({
+            text: sentence,
+            citationNumbers: [number],
+        })),
+        citations: sources,
+    };
+    return page.route('**/ask', (route) => route.fulfill({ json }));
+}
+
+/** Makes the open app pull its user record again, with a subscriptionStatus of "lapsed". */
+export async function syncLapsedStatus(page: Page, account: Account) {
+    await page.route('**/sync', async (route) => {
+        const response = await route.fetch({ url: `${API_URL}/sync` });
+        const json: unknown = JSON.parse(await response.text(), (key, value: unknown) =>
+            key === 'subscriptionStatus' ? 'lapsed' : value,
+        );
+        await route.fulfill({ json });
+    });
+    const device = await createDevice(account);
+    await device.updateRecord('user', account.user.id, { dailyCardCount: 5 });
+    await device.syncStore();
 }
 
 /** Makes requests to `path` fail, or never end, until `page.unrouteAll` is called. */
