@@ -56,6 +56,8 @@ export const ChoiceChip: FC<ChoiceChipProps> = ({
                 TYPOGRAPHY.labelMedium,
                 {
                     flexShrink: 1,
+                    minWidth: spacing.s,
+                    textAlign: 'center',
                     color: colors[text],
                     marginVertical: 6,
                     marginLeft: icon ? spacing.xs : spacing.m,

@@ -26,25 +26,27 @@ export const LegalLinks: FC<{ introduction?: string }> = ({ introduction }) => {
                     {introduction}
                 </Text>
             ) : null}
-            {links.map(({ name, url }) => (
-                <PressableBox
-                    key={name}
-                    role="link"
-                    minWidth={MIN_TOUCH_SIZE}
-                    minHeight={MIN_TOUCH_SIZE}
-                    alignItems="center"
-                    justifyContent="center"
-                    onPress={() => openBrowserAsync(url)}
-                >
-                    <Text
-                        variant="labelSmall"
-                        color="onSurfaceMuted"
-                        textDecorationLine="underline"
+            <Row justifyContent="center" flexWrap="wrap" flexShrink={1} columnGap="m">
+                {links.map(({ name, url }) => (
+                    <PressableBox
+                        key={name}
+                        role="link"
+                        minWidth={MIN_TOUCH_SIZE}
+                        minHeight={MIN_TOUCH_SIZE}
+                        alignItems="center"
+                        justifyContent="center"
+                        onPress={() => openBrowserAsync(url)}
                     >
-                        {t(`auth.legal.${name}`)}
-                    </Text>
-                </PressableBox>
-            ))}
+                        <Text
+                            variant="labelSmall"
+                            color="onSurfaceMuted"
+                            textDecorationLine="underline"
+                        >
+                            {t(`auth.legal.${name}`)}
+                        </Text>
+                    </PressableBox>
+                ))}
+            </Row>
         </Row>
     );
 };

@@ -64,6 +64,7 @@ export const TextField: FC<TextFieldProps> = ({
                 <TextInput
                     ref={inputRef}
                     mode="outlined"
+                    dense
                     aria-label={label}
                     placeholder={label}
                     placeholderTextColor={colors.onSurfaceMuted}
