@@ -19,6 +19,7 @@
     gap: 6px;
     min-height: 44px;
     margin: -12px 0;
+    padding: 12px 0;
     text-align: start;
 }
 
