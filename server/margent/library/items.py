@@ -79,11 +79,12 @@ def _should_replace_position(item: Item, position_values: dict[str, Any], edit: 
 
 
 def _save_item_again(item: Item, fields: ItemCreate) -> None:
-    """Restore `item` from Trash, retry its failed fetch and add the tags in `fields`."""
+    """Restore `item` from Trash, fetch its missing content and add the tags in `fields`."""
     values: dict[str, Any] = {}
     if item.deleted_at is not None:
         values["deleted_at"] = None
-    if item.status == "failed":
+    # An imported article is ready, but has only its highlights.
+    if item.status == "failed" or (item.status == "ready" and item.content_updated_at is None):
         values |= {"status": "fetching", "fetch_error": None, "fetch_failure_count": 0}
     if fields.tag_ids:
         values["tag_ids"] = resolve_tag_ids(item.user_id, [*item.tag_ids, *fields.tag_ids])

@@ -69,3 +69,11 @@ def test_renaming_a_tag_to_an_existing_name_moves_its_uses(client, user):
     post_sync(client, build_change("tag", "update", renamed_tag.id, name="Habit"))
 
     assert highlight.tag_ids == [target.id]
+
+
+def test_saving_the_url_of_an_item_without_content_fetches_it(client, user):
+    item = create_item(user, source_url=URL, status="ready")
+
+    save_duplicate_url(client)
+
+    assert item.status == "fetching"

@@ -47,7 +47,11 @@ export function useSaveLink(): (url: string) => void {
 
 async function saveUrl(writer: RecordWriter, sourceUrl: string): Promise<SaveResult> {
     const existingItem = await findItemByUrl(writer.executor, sourceUrl);
-    if (!existingItem) return { newItemId: await writer.createRecord('item', { sourceUrl }) };
+    // An imported article has only highlights. The server merges the new item into it and fetches.
+    const lacksContent = existingItem?.status === 'ready' && !existingItem.contentUpdatedAt;
+    if (!existingItem || lacksContent) {
+        return { newItemId: await writer.createRecord('item', { sourceUrl }) };
+    }
 
     if (existingItem.deletedAt) {
         await writer.updateRecord('item', existingItem.id, { deletedAt: null });
