@@ -1,3 +1,6 @@
+// Imported first, so that the worker compiles while this page evaluates pdf.js.
+import './workerPort';
+
 import { createPdfView } from './pdfView';
 import { startReader } from '../page/startReader';
 

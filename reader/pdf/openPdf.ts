@@ -6,7 +6,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { workerPort } from './workerPort';
-import { readFileRange, requestResource } from '../page/bridge';
+import { MAX_CHUNK_SIZE, readFileRange, requestResource } from '../page/bridge';
 
 class HostRangeTransport extends PDFDataRangeTransport {
     override requestDataRange(start: number, end: number): void {
@@ -26,6 +26,7 @@ export function openPdf(fileSize: number): Promise<PDFDocumentProxy> {
     GlobalWorkerOptions.workerPort = workerPort;
     return getDocument({
         range: new HostRangeTransport(fileSize, null),
+        rangeChunkSize: MAX_CHUNK_SIZE,
         disableAutoFetch: true,
         disableStream: true,
         BinaryDataFactory: HostBinaryDataFactory,

@@ -14,6 +14,8 @@ import type { FileSource } from '../protocol/hostMessages';
 const POSITION_PATTERN = /^page:([1-9]\d*);offset:([01](?:\.\d+)?)$/;
 // A contents entry becomes current slightly before its exact point, which rounding can miss.
 const ENTRY_TOLERANCE = 0.01;
+// The check would otherwise compete with the first page for the worker.
+const MISSING_TEXT_CHECK_DELAY_MS = 800;
 
 /** Shows the pages of a PDF in one scroll. Its position is, for example, "page:12;offset:0.25". */
 export async function createPdfView(
@@ -43,7 +45,7 @@ export async function createPdfView(
         sendMessage({ type: 'textMissing' });
     }
 
-    void reportMissingText();
+    setTimeout(reportMissingText, MISSING_TEXT_CHECK_DELAY_MS);
     return {
         contents: outline.map(({ title, depth, detail }) => ({ title, depth, detail })),
         sectionCount: pdf.numPages,

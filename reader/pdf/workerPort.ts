@@ -3,5 +3,4 @@ declare const PDF_WORKER_SOURCE: string;
 
 const workerScript = new Blob([PDF_WORKER_SOURCE], { type: 'text/javascript' });
 
-/** It starts with the page, so that it compiles while the app answers `ready`. */
 export const workerPort = new Worker(URL.createObjectURL(workerScript));
