@@ -34,14 +34,14 @@ TEST_LOGINS: dict[str, AccountPreset] = {
 }
 BOOKS_PATH = Path(__file__).with_name("sample_books.toml")
 STREAK_DAY_COUNT = 12
-# The result of each grade on a new card: (grade, ease, interval_days, repetitions).
-FIRST_GRADES: list[tuple[Grade, float, float, int]] = [
-    ("easy", 2.65, 3.25, 1),
-    ("good", 2.5, 1, 1),
-    ("easy", 2.65, 3.25, 1),
-    ("hard", 2.35, 1.2, 1),
-    ("easy", 2.65, 3.25, 1),
-    ("good", 2.5, 1, 1),
+# The latest grade of a card and its result: (grade, ease, interval_days, repetitions).
+SAMPLE_GRADES: list[tuple[Grade, float, float, int]] = [
+    ("good", 2.5, 7.5, 3),
+    ("good", 2.5, 3, 2),
+    ("easy", 2.65, 9.75, 3),
+    ("hard", 2.35, 9, 4),
+    ("good", 2.5, 7.5, 3),
+    ("easy", 2.8, 11.2, 2),
     ("again", 2.3, 1, 0),
 ]
 
@@ -117,7 +117,7 @@ def _add_tags(user: User, names: list[str], edit: Edit) -> list[UUID]:
 def _add_review_history(user: User, highlight_ids: list[UUID]) -> None:
     """Grade each card once, on one of the STREAK_DAY_COUNT days before today."""
     for index, highlight_id in enumerate(highlight_ids):
-        grade, ease, interval_days, repetitions = FIRST_GRADES[index % len(FIRST_GRADES)]
+        grade, ease, interval_days, repetitions = SAMPLE_GRADES[index % len(SAMPLE_GRADES)]
         reviewed_at = _subtract_days(1 + index % STREAK_DAY_COUNT)
         log = ReviewLogCreate(
             highlight_id=highlight_id,
