@@ -3,7 +3,8 @@ import '@/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Platform } from 'react-native';
+import { version as reactNativeVersion } from 'react-native/package.json';
 
 import { resetNetworkState } from './fakes/network';
 import { mockApi } from './mockApi';
@@ -36,7 +37,7 @@ console.warn = (...values) => {
 };
 
 // The preset reports version 0, for which Paper selects an unsupported animation driver.
-Platform.constants.reactNativeVersion.minor = ReactNativeVersion.minor;
+Platform.constants.reactNativeVersion.minor = Number(reactNativeVersion.split('.')[1]);
 
 configure({ asyncUtilTimeout: 5000 });
 

@@ -7,7 +7,7 @@ export function openNodeConnection(path = ':memory:'): SqlConnection {
     const database = new BetterSqlite(path);
     const statements = new Map<string, BetterSqlite.Statement<[SqlValue[]]>>();
     const getStatement = (sql: string) => {
-        if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+        if (!statements.has(sql)) statements.set(sql, database.prepare<[SqlValue[]]>(sql));
         return statements.get(sql)!;
     };
     return {
