@@ -32,6 +32,7 @@ export default defineConfig({
         { name: 'production', testDir: 'e2e/production', use: { baseURL: PRODUCTION_WEB_URL } },
         { name: 'extension', testDir: 'e2e/extension' },
         { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+        { name: 'benchmark', testDir: 'benchmarks/app', use: { baseURL: PRODUCTION_WEB_URL } },
     ],
     webServer: [
         {
