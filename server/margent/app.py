@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from importlib import import_module
 
 from flask_cors import CORS
@@ -89,6 +90,8 @@ def create_app(settings: Settings, adapters: Adapters) -> OpenAPI:
     for domain in DOMAINS_WITH_TASKS:
         import_module(f"margent.{domain}.tasks")
     _document_sync_payloads(app)
+    # Later collections skip the objects of all imported modules, which shortens each pause.
+    gc.freeze()
     return app
 
 

@@ -31,8 +31,14 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(
     metadata=Base.metadata,
     session_options={"expire_on_commit": False},
-    # hide_parameters keeps users' text and tokens out of logged exceptions.
-    engine_options={"pool_pre_ping": True, "hide_parameters": True},
+    engine_options={
+        "pool_pre_ping": True,
+        # An overflow connection closes after each use, and reconnecting would prolong a burst.
+        "pool_size": 15,
+        "max_overflow": 0,
+        # Keeps users' text and tokens out of logged exceptions.
+        "hide_parameters": True,
+    },
 )
 
 
