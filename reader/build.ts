@@ -46,7 +46,10 @@ async function buildScript(format: string, options?: BuildOptions): Promise<void
 async function buildStyles(): Promise<void> {
     // Every supported engine reads WOFF2, so the WOFF fallbacks are left out.
     const loader = { '.svg': 'dataurl', '.woff2': 'dataurl', '.woff': 'empty' } as const;
-    await writeModule('styles', { source: await bundleFile('styles/index.css', { loader }) });
+    await writeModule('styles', {
+        fontFaces: await bundleFile('styles/fonts.css', { loader }),
+        rules: await bundleFile('styles/index.css', { loader }),
+    });
 }
 
 async function buildPdfAssets(): Promise<void> {

@@ -6,7 +6,7 @@ import { buildPageHtml, type PageScript } from './pageHtml';
 import type { ReaderFormat } from './protocol/hostMessages';
 
 export async function loadPageHtml(format: ReaderFormat): Promise<string> {
-    return buildPageHtml(format, await loadScript(format), styles.source);
+    return buildPageHtml(format, await loadScript(format), styles);
 }
 
 /** Returns a CMap, standard font or image decoder of pdf.js in base64, or null. */

@@ -8,6 +8,11 @@ const SOURCE_DIRECTIVES: Record<ReaderFormat, string> = {
     pdf: 'img-src blob: data:; worker-src blob:',
 };
 
+interface PageStyles {
+    fontFaces: string;
+    rules: string;
+}
+
 export interface PageScript {
     source: string;
     /** The SHA-256 of `source`, in base64. */
@@ -15,7 +20,13 @@ export interface PageScript {
 }
 
 /** Returns the self-contained page for `format`. Its policy runs no script but its own. */
-export function buildPageHtml(format: ReaderFormat, script: PageScript, styles: string): string {
+export function buildPageHtml(
+    format: ReaderFormat,
+    script: PageScript,
+    styles: PageStyles,
+): string {
+    // A PDF draws its own fonts, and parsing the embedded ones would delay its first page.
+    const fontFaces = format === 'pdf' ? '' : styles.fontFaces;
     // pdf.js decodes JPEG 2000 and JBIG2 images with WebAssembly.
     const wasmSource = format === 'pdf' ? " 'wasm-unsafe-eval'" : '';
     const policy = [
@@ -30,7 +41,7 @@ export function buildPageHtml(format: ReaderFormat, script: PageScript, styles: 
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
-<style>${styles}</style>
+<style>${fontFaces}${styles.rules}</style>
 </head>
 <body><script>${script.source}</script></body>
 </html>`;

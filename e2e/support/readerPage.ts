@@ -116,7 +116,7 @@ export async function openReaderPage(
     const body = buildPageHtml(
         source.format,
         readGeneratedFile(source.format),
-        readGeneratedFile('styles').source,
+        readGeneratedFile('styles'),
     );
     await page.route(PAGE_URL, (route) => route.fulfill({ contentType: 'text/html', body }));
     await page.goto(PAGE_URL);

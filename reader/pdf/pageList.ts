@@ -110,6 +110,8 @@ export async function createPageList(
     }
 
     async function renderNearbyPages(): Promise<void> {
+        // Lets the browser paint the pages that are ready before the next one occupies it.
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
         releaseDistantPages();
         const pageIndex = listNearbyPages().find((index) => !isUpToDate(index));
         if (pageIndex === undefined) return;

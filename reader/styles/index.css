@@ -1,8 +1,3 @@
-@import '@fontsource/literata/400.css';
-@import '@fontsource/literata/400-italic.css';
-@import '@fontsource/literata/600.css';
-@import '@fontsource/inter/400.css';
-@import '@fontsource/inter/600.css';
 @import './page.css';
 @import './prose.css';
 @import './highlights.css';
