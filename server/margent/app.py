@@ -42,6 +42,7 @@ DOMAINS_WITH_ROUTES = (
 DOMAINS_WITH_TASKS = (
     "accounts",
     "auth",
+    "billing",
     "content",
     "exports",
     "files",

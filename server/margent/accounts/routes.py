@@ -5,8 +5,10 @@ from flask import Response
 from margent.accounts.deletion import close_account
 from margent.accounts.models import SubscriptionStatus
 from margent.auth.access import create_api_blueprint, create_session_blueprint, get_current_user
+from margent.auth.tasks import enqueue_apple_revocations
 from margent.core.responses import create_empty_response, create_response
 from margent.core.schemas import ResponseSchema, ResponseTimestamp
+from margent.core.task_queue import enqueue_task
 
 profile_blueprint = create_api_blueprint("profile", tag="Account")
 account_blueprint = create_session_blueprint("account", tag="Account")
@@ -36,4 +38,5 @@ def delete_account() -> Response:
     All sessions and personal tokens end at once. Rows and files are purged a day later.
     """
     close_account(get_current_user())
+    enqueue_task(enqueue_apple_revocations)
     return create_empty_response()

@@ -14,7 +14,7 @@ from margent.auth.models import IdentityProvider
 from margent.core.errors import UnauthorizedError, UnavailableError
 from margent.core.settings import get_settings
 
-APPLE_ISSUERS = ["https://appleid.apple.com"]
+APPLE_ISSUER = "https://appleid.apple.com"
 GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
 JWKS_TIMEOUT_SECONDS = 10
 
@@ -34,7 +34,7 @@ class InvalidIdentityTokenError(UnauthorizedError):
 def verify_apple_token(identity_token: str, nonce: str) -> VerifiedIdentity:
     settings = get_settings().auth
     claims = _verify_claims(
-        identity_token, nonce, settings.apple_jwks_url, APPLE_ISSUERS, [settings.apple_client_id]
+        identity_token, nonce, settings.apple_jwks_url, [APPLE_ISSUER], [settings.apple_client_id]
     )
     return VerifiedIdentity("apple", claims["sub"], _get_verified_email(claims))
 

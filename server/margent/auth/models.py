@@ -46,3 +46,13 @@ class LinkedIdentity(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class AppleAuthorization(Base):
+    """The refresh token of one Apple account. It outlives the `LinkedIdentity` until revoked."""
+
+    __tablename__ = "apple_authorizations"
+
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    encrypted_refresh_token: Mapped[str]

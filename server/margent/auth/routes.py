@@ -5,10 +5,17 @@ from margent.accounts.models import User
 from margent.accounts.schemas import UserResponse
 from margent.accounts.service import get_or_create_user
 from margent.auth.access import create_public_blueprint, create_session_blueprint, get_bearer_token
+from margent.auth.apple_authorizations import fetch_refresh_token, store_refresh_token
 from margent.auth.codes import consume_code, create_code
 from margent.auth.identities import get_or_link_user
 from margent.auth.identity_tokens import verify_apple_token, verify_google_token
-from margent.auth.schemas import CodeRequest, IdentityTokenRequest, SessionResponse, VerifyRequest
+from margent.auth.schemas import (
+    AppleTokenRequest,
+    CodeRequest,
+    IdentityTokenRequest,
+    SessionResponse,
+    VerifyRequest,
+)
 from margent.auth.sessions import create_session_token, revoke_session
 from margent.auth.tasks import send_code_email
 from margent.core.rate_limits import limiter
@@ -47,10 +54,13 @@ def verify_code(body: VerifyRequest) -> Response:
 
 @public_blueprint.post("/auth/apple", responses={200: SessionResponse})
 @limiter.limit(ATTEMPTS_PER_ADDRESS_LIMIT, key_func=get_remote_address)
-def sign_in_with_apple(body: IdentityTokenRequest) -> Response:
+def sign_in_with_apple(body: AppleTokenRequest) -> Response:
     """Exchange an Apple identity token for a session, creating the account on first use"""
     identity = verify_apple_token(body.identity_token, body.nonce)
-    return create_session_response(get_or_link_user(identity, body.timezone))
+    refresh_token = fetch_refresh_token(body.authorization_code)
+    user = get_or_link_user(identity, body.timezone)
+    store_refresh_token(user, identity.subject, refresh_token)
+    return create_session_response(user)
 
 
 @public_blueprint.post("/auth/google", responses={200: SessionResponse})

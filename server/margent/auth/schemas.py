@@ -28,6 +28,11 @@ class IdentityTokenRequest(SignInRequest):
     """A random value. The token's `nonce` claim must be its SHA-256 hash in hexadecimal."""
 
 
+class AppleTokenRequest(IdentityTokenRequest):
+    authorization_code: str = Field(min_length=1, max_length=1000)
+    """The server exchanges it for the token that it revokes when the account is deleted."""
+
+
 class SessionResponse(ResponseSchema):
     session_token: str
     user: UserResponse

@@ -16,3 +16,5 @@ class Purchase(Base):
     purchase_id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+    revoked_at: Mapped[datetime | None]
+    """The time of the latest refund. A receipt that the store signed before it is refused."""

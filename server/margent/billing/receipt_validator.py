@@ -1,7 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Protocol
 
+from margent.core.clock import get_current_time
 from margent.core.errors import InvalidInputError
 
 
@@ -10,6 +11,10 @@ class ValidatedPurchase:
     purchase_id: str
     """The store's id of the subscription, which renewals keep."""
     expires_at: datetime
+    confirmed_at: datetime = field(default_factory=get_current_time)
+    """When the store stated these values."""
+    revoked_at: datetime | None = None
+    """When the store refunded or revoked the period that ends at `expires_at`."""
 
 
 class InvalidReceiptError(InvalidInputError):

@@ -242,6 +242,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_kindle_syncs")),
     )
     op.create_table(
+        "apple_authorizations",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_apple_authorizations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("subject", name=op.f("pk_apple_authorizations")),
+    )
+    op.create_index(
+        op.f("ix_apple_authorizations_user_id"), "apple_authorizations", ["user_id"], unique=False
+    )
+    op.create_table(
         "linked_identities",
         sa.Column("provider", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
@@ -297,6 +313,7 @@ def upgrade() -> None:
         sa.Column("purchase_id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
         ),
@@ -705,6 +722,8 @@ def downgrade() -> None:
     op.drop_table("notion_connections")
     op.drop_index(op.f("ix_linked_identities_user_id"), table_name="linked_identities")
     op.drop_table("linked_identities")
+    op.drop_index(op.f("ix_apple_authorizations_user_id"), table_name="apple_authorizations")
+    op.drop_table("apple_authorizations")
     op.drop_table("kindle_syncs")
     op.drop_index(op.f("ix_items_user_id_url_hash"), table_name="items")
     op.drop_index(op.f("ix_items_user_id_revision"), table_name="items")

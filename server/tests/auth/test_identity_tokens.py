@@ -1,56 +1,12 @@
-import time
-from hashlib import sha256
-from uuid import uuid4
-
-import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
-from jwt.algorithms import RSAAlgorithm
 
 from tests.support.factories import create_user
+from tests.support.identity_providers import ISSUERS, NONCE
 
-PROVIDER_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 OTHER_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-ISSUERS = {"apple": "https://appleid.apple.com", "google": "https://accounts.google.com"}
-NONCE = "nonce-of-this-sign-in"
 
 for_each_provider = pytest.mark.parametrize("provider", ISSUERS)
-
-
-@pytest.fixture(autouse=True)
-def jwks_handler(settings, httpserver):
-    # Keys are cached by URL, so each test has its own.
-    path = f"/keys/{uuid4()}"
-    handler = httpserver.expect_request(path)
-    public_key = RSAAlgorithm.to_jwk(PROVIDER_KEY.public_key(), as_dict=True)
-    handler.respond_with_json({"keys": [{**public_key, "kid": "current"}]})
-    settings.auth.apple_jwks_url = settings.auth.google_jwks_url = httpserver.url_for(path)
-    settings.auth.apple_client_id = "apple-client"
-    settings.auth.google_ios_client_id = "google-client"
-    return handler
-
-
-@pytest.fixture
-def sign_in(anonymous_client):
-    def post_token(provider, key=PROVIDER_KEY, algorithm="RS256", key_id="current", **overrides):
-        claims = {
-            "iss": ISSUERS[provider],
-            "aud": f"{provider}-client",
-            "sub": "subject-1",
-            "iat": int(time.time()),
-            "exp": int(time.time()) + 600,
-            "nonce": sha256(NONCE.encode()).hexdigest(),
-            "email": "ada@gmail.com",
-            "email_verified": True,
-            **overrides,
-        }
-        present_claims = {name: value for name, value in claims.items() if value is not None}
-        signing_key = key and jwt.Key.load(key, algorithm)
-        token = jwt.encode(present_claims, signing_key, algorithm, headers={"kid": key_id})
-        body = {"identityToken": token, "nonce": NONCE}
-        return anonymous_client.post(f"/auth/{provider}", json=body)
-
-    return post_token
 
 
 @for_each_provider
@@ -85,8 +41,11 @@ def test_invalid_token_is_a_401(sign_in, provider, overrides):
 
 
 @pytest.mark.parametrize("token", ["text", "a.b.c", "é.é.é", "W10.e30.", "e30.e30."])
+@pytest.mark.usefixtures("jwks_handler")
 def test_malformed_token_is_a_401(anonymous_client, token):
-    response = anonymous_client.post("/auth/apple", json={"identityToken": token, "nonce": NONCE})
+    body = {"identityToken": token, "nonce": NONCE, "authorizationCode": "authorization-code"}
+
+    response = anonymous_client.post("/auth/apple", json=body)
 
     assert response.status_code == 401
 

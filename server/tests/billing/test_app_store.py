@@ -3,11 +3,13 @@ from datetime import timedelta
 
 import pytest
 
+from margent.billing.service import grant_subscription
 from margent.core.clock import get_current_time
 from tests.support.app_store import (
     compute_timestamp_ms,
     create_chain,
     create_signer,
+    sign_notification,
     sign_transaction,
 )
 from tests.support.factories import create_user
@@ -44,6 +46,15 @@ def trust_test_root(settings, tmp_path):
 def post_receipt(client, receipt=None, **fields):
     body = {"store": "apple", "receipt": receipt or sign_transaction(CHAIN, **fields)}
     return client.post("/billing/receipt", json=body)
+
+
+def post_notification(client, notification_type, chain=CHAIN, **fields):
+    signed_payload = sign_notification(chain, notification_type, sign_transaction(CHAIN, **fields))
+    return client.post("/app-store/notifications", json={"signedPayload": signed_payload})
+
+
+def post_refund(client, **fields):
+    return post_notification(client, "REFUND", revocationDate=compute_timestamp_ms(-1), **fields)
 
 
 def test_valid_transaction_activates_the_subscription(client):
@@ -102,3 +113,81 @@ def test_subscription_lapses_at_its_expiry(client, time_machine):
     time_machine.move_to(get_current_time() + timedelta(days=30))
 
     assert client.get("/profile").json["subscriptionStatus"] == "lapsed"
+
+
+def test_refund_ends_the_subscription(client, anonymous_client, user):
+    post_receipt(client)
+
+    post_refund(anonymous_client)
+
+    assert user.subscription_status == "trial"
+
+
+def test_receipt_signed_before_its_refund_is_refused(client, anonymous_client, user):
+    receipt = sign_transaction(CHAIN, signedDate=compute_timestamp_ms(-2))
+    post_receipt(client, receipt)
+    post_refund(anonymous_client)
+
+    response = post_receipt(client, receipt)
+
+    assert (response.json["code"], user.subscription_status) == ("invalid_receipt", "trial")
+
+
+def test_delayed_renewal_does_not_undo_a_refund(client, anonymous_client, user):
+    post_receipt(client)
+    post_refund(anonymous_client)
+
+    post_notification(anonymous_client, "DID_RENEW", signedDate=compute_timestamp_ms(-2))
+
+    assert user.subscription_status == "trial"
+
+
+def test_refund_of_an_earlier_period_keeps_the_subscription(client, anonymous_client, user):
+    post_receipt(client)
+
+    post_refund(anonymous_client, expiresDate=compute_timestamp_ms(-2))
+
+    assert user.subscription_status == "active"
+
+
+def test_refund_keeps_the_access_of_another_purchase(client, anonymous_client, user):
+    grant_subscription(user.email, timedelta(days=5))
+    post_receipt(client)
+
+    post_refund(anonymous_client)
+
+    assert user.subscription_status == "active"
+
+
+def test_shorter_plan_can_be_bought_after_a_refund(client, anonymous_client):
+    post_receipt(client, expiresDate=compute_timestamp_ms(365))
+    post_refund(anonymous_client, expiresDate=compute_timestamp_ms(365))
+
+    assert post_receipt(client).json["subscriptionStatus"] == "active"
+
+
+def test_reversed_refund_restores_the_subscription(client, anonymous_client, user):
+    post_receipt(client)
+    post_refund(anonymous_client)
+
+    post_notification(anonymous_client, "REFUND_REVERSED")
+
+    assert user.subscription_status == "active"
+
+
+def test_notification_with_another_root_is_refused(client, anonymous_client, user):
+    post_receipt(client)
+
+    response = post_refund(anonymous_client, chain=OTHER_CHAIN)
+
+    assert (response.status_code, user.subscription_status) == (422, "active")
+
+
+def test_notification_of_an_unknown_purchase_is_acknowledged(anonymous_client):
+    assert post_refund(anonymous_client).status_code == 204
+
+
+def test_notification_without_a_transaction_is_acknowledged(anonymous_client):
+    body = {"signedPayload": sign_notification(CHAIN, "TEST")}
+
+    assert anonymous_client.post("/app-store/notifications", json=body).status_code == 204

@@ -5,7 +5,9 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
+from margent.billing.tasks import enqueue_google_purchase_checks
 from margent.core.clock import get_current_time
+from margent.core.errors import UnavailableError
 from tests.support.factories import create_user
 
 SERVICE_ACCOUNT_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
@@ -42,7 +44,7 @@ def serve_purchase(
         "lineItems": [{"productId": product_id, "expiryTime": expires_at.isoformat()}],
     }
     headers = {"Authorization": "Bearer access-token"}
-    httpserver.expect_request(LOOKUP_PATH, headers=headers).respond_with_json(purchase)
+    httpserver.expect_oneshot_request(LOOKUP_PATH, headers=headers).respond_with_json(purchase)
     return expires_at
 
 
@@ -114,5 +116,39 @@ def test_token_with_url_syntax_is_not_sent(client, httpserver, suffix):
 def test_token_of_another_account_is_refused(client, create_client, httpserver):
     serve_purchase(httpserver)
     post_purchase_token(create_client(create_user()))
+    serve_purchase(httpserver)
 
     assert post_purchase_token(client).json["code"] == "receipt_in_use"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_status"),
+    [
+        pytest.param({"state": "EXPIRED", "day_count": -1}, "trial", id="revoked"),
+        pytest.param({"state": "ON_HOLD"}, "trial", id="on hold"),
+        pytest.param({"state": "CANCELED"}, "active", id="paid but not renewing"),
+    ],
+)
+def test_daily_check_applies_the_current_state(
+    client, user, httpserver, run_queued_tasks, fields, expected_status
+):
+    serve_purchase(httpserver)
+    post_purchase_token(client)
+    serve_purchase(httpserver, **fields)
+
+    enqueue_google_purchase_checks.delay()
+    run_queued_tasks()
+
+    assert user.subscription_status == expected_status
+
+
+def test_outage_during_the_daily_check_changes_nothing(client, user, httpserver, run_queued_tasks):
+    serve_purchase(httpserver)
+    post_purchase_token(client)
+    httpserver.expect_request(LOOKUP_PATH).respond_with_data(status=500)
+
+    enqueue_google_purchase_checks.delay()
+    with pytest.raises(UnavailableError):
+        run_queued_tasks()
+
+    assert user.subscription_status == "active"

@@ -14,6 +14,7 @@ PUBLIC_OPERATION_NAMES = {
     "GET /assets/{name}",
     "GET /configuration",
     "GET /health",
+    "POST /app-store/notifications",
     "POST /auth/apple",
     "POST /auth/code",
     "POST /auth/google",

@@ -1,4 +1,4 @@
-"""A certificate authority shaped like Apple's, which signs transactions."""
+"""A certificate authority shaped like Apple's, which signs transactions and notifications."""
 
 from base64 import b64encode
 from dataclasses import dataclass
@@ -63,6 +63,22 @@ def sign_transaction(chain, algorithm="ES256", **overrides):
         "expiresDate": compute_timestamp_ms(30),
         **overrides,
     }
+    return sign_payload(chain, payload, algorithm)
+
+
+def sign_notification(chain, notification_type, transaction=None):
+    data = {"bundleId": "app.margent", "environment": "Production"}
+    if transaction:
+        data["signedTransactionInfo"] = transaction
+    payload = {
+        "notificationType": notification_type,
+        "signedDate": compute_timestamp_ms(0),
+        "data": data,
+    }
+    return sign_payload(chain, payload)
+
+
+def sign_payload(chain, payload, algorithm="ES256"):
     headers = {"x5c": [b64encode(signer.encode_certificate()).decode() for signer in chain]}
     key = None if algorithm == "none" else jwt.Key.load(chain[0].key, algorithm)
     return jwt.encode(payload, key, algorithm, headers)

@@ -1,4 +1,4 @@
-import { signInAsync } from 'expo-apple-authentication';
+import { type AppleAuthenticationCredential, signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync, type TokenResponse } from 'expo-auth-session';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -29,6 +29,13 @@ function listProviders(platform: 'ios' | 'android', clientIds: object = CLIENT_I
     return identityProviders.listProviders(clientIds as Schemas['ConfigurationResponse']);
 }
 
+function signInWithFirstProvider(platform: 'ios' | 'android') {
+    const provider = listProviders(platform)[0]!;
+    return provider.name === 'apple'
+        ? provider.requestCredential('nonce')
+        : provider.requestIdentityToken('nonce');
+}
+
 function mockGoogleRedirect(query: string) {
     jest.mocked(openAuthSessionAsync).mockImplementation(async (url, redirectUri) => ({
         type: 'success',
@@ -47,11 +54,18 @@ it('offers no provider that lacks a client id', () => {
     expect(listProviders('ios', { googleAndroidClientId: 'android-client' })).toEqual([]);
 });
 
+it('resolves to the token and the authorization code of the Apple sheet', async () => {
+    const expected = { identityToken: 'identity-token', authorizationCode: 'granted' };
+    const credential = { ...expected, user: 'subject' } as AppleAuthenticationCredential;
+    jest.mocked(signInAsync).mockResolvedValue(credential);
+
+    expect(await signInWithFirstProvider('ios')).toEqual(expected);
+});
+
 it('resolves to null when the Apple sheet is cancelled', async () => {
     jest.mocked(signInAsync).mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
-    const [apple] = listProviders('ios');
 
-    expect(await apple!.requestIdentityToken('nonce')).toBeNull();
+    expect(await signInWithFirstProvider('ios')).toBeNull();
 });
 
 it('exchanges the code of the Google redirect for an identity token', async () => {
@@ -59,14 +73,12 @@ it('exchanges the code of the Google redirect for an identity token', async () =
     jest.mocked(exchangeCodeAsync).mockImplementation(
         async ({ clientId, code }) => ({ idToken: `${clientId}:${code}` }) as TokenResponse,
     );
-    const [google] = listProviders('android');
 
-    expect(await google!.requestIdentityToken('nonce')).toBe('android-client:granted');
+    expect(await signInWithFirstProvider('android')).toBe('android-client:granted');
 });
 
 it('resolves to null when access is denied on the Google page', async () => {
     mockGoogleRedirect('error=access_denied');
-    const [google] = listProviders('android');
 
-    expect(await google!.requestIdentityToken('nonce')).toBeNull();
+    expect(await signInWithFirstProvider('android')).toBeNull();
 });

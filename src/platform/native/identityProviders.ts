@@ -4,7 +4,7 @@ import { discovery } from 'expo-auth-session/providers/google';
 import { Platform } from 'react-native';
 
 import { createGoogleRequest, promptForGoogleGrant } from '../googleAuthorization';
-import type { IdentityProvider, IdentityProviders } from '../identityProviders';
+import type { AppleCredential, IdentityProvider, IdentityProviders } from '../identityProviders';
 
 // Google accepts the application id as the URL scheme of an installed app.
 const GOOGLE_REDIRECT_URI = 'app.margent:/oauthredirect';
@@ -15,7 +15,7 @@ export const identityProviders: IdentityProviders = {
         const googleClientId = isIos ? googleIosClientId : googleAndroidClientId;
         const providers: IdentityProvider[] = [];
         if (isIos && appleClientId) {
-            providers.push({ name: 'apple', requestIdentityToken: requestAppleToken });
+            providers.push({ name: 'apple', requestCredential: requestAppleCredential });
         }
         if (googleClientId) {
             providers.push({
@@ -27,10 +27,14 @@ export const identityProviders: IdentityProviders = {
     },
 };
 
-async function requestAppleToken(nonce: string): Promise<string | null> {
+async function requestAppleCredential(nonce: string): Promise<AppleCredential | null> {
     try {
         const requestedScopes = [AppleAuthenticationScope.EMAIL];
-        return (await signInAsync({ requestedScopes, nonce })).identityToken;
+        const { identityToken, authorizationCode } = await signInAsync({ requestedScopes, nonce });
+        if (!identityToken || !authorizationCode) {
+            throw new Error("Apple's credential lacks identityToken or authorizationCode");
+        }
+        return { identityToken, authorizationCode };
     } catch (error) {
         if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
         throw error;

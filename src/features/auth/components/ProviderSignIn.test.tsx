@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { IdentityProvider } from '@/platform/identityProviders';
 import { createFakeIdentityProviders } from '@tests/fakes/identityProviders';
 import { buildErrorResponse, mockApi } from '@tests/mockApi';
 import { buildUser } from '@tests/records';
@@ -16,7 +15,7 @@ jest.mock('expo-crypto', () => ({
 
 const handleSignIn = jest.fn();
 
-async function continueWithGoogle(requestIdentityToken: IdentityProvider['requestIdentityToken']) {
+async function continueWithGoogle(requestIdentityToken: () => Promise<string | null>) {
     const identityProviders = createFakeIdentityProviders({ name: 'google', requestIdentityToken });
     const view = await renderScreen(ProviderSignIn, { adapters: { identityProviders } });
     await view.user.press(await screen.findByRole('button', { name: 'Continue with Google' }));
@@ -28,7 +27,11 @@ beforeEach(() => {
     handleSignIn
         .mockReset()
         .mockReturnValue({ body: { user: buildUser(), sessionToken: 'new-token' } });
-    mockApi({ 'GET /configuration': { body: {} }, 'POST /auth/google': handleSignIn });
+    mockApi({
+        'GET /configuration': { body: {} },
+        'POST /auth/apple': handleSignIn,
+        'POST /auth/google': handleSignIn,
+    });
 });
 
 it('stores the session that the server returns', async () => {
@@ -44,6 +47,20 @@ it('gives the provider the hash of the nonce that it gives the server', async ()
 
     const [{ body }] = handleSignIn.mock.lastCall;
     expect(requestIdentityToken).toHaveBeenCalledWith(`SHA-256(${body.nonce})`);
+});
+
+it('sends the authorization code of an Apple sign-in', async () => {
+    const credential = { identityToken: 'identity-token', authorizationCode: 'granted' };
+    const identityProviders = createFakeIdentityProviders({
+        name: 'apple',
+        requestCredential: async () => credential,
+    });
+    const { user } = await renderScreen(ProviderSignIn, { adapters: { identityProviders } });
+
+    await user.press(await screen.findByRole('button', { name: 'Continue with Apple' }));
+    await advanceTime(100);
+
+    expect(handleSignIn.mock.lastCall[0].body).toMatchObject(credential);
 });
 
 it('does nothing when the user cancels', async () => {

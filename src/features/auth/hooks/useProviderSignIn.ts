@@ -3,7 +3,8 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 
 import { useAdapters } from '@/platform/AdaptersContext';
 import type { IdentityProvider } from '@/platform/identityProviders';
-import { createApiClient, readData } from '@/services/api/client';
+import { type ApiClient, createApiClient, readData } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
 import { getDeviceTimezone } from '@/services/timezone';
 import { startSession } from '@/stores/sessionStore';
 
@@ -12,15 +13,25 @@ export function useProviderSignIn(): UseMutationResult<void, Error, IdentityProv
     const adapters = useAdapters();
     return useMutation({
         mutationFn: async (provider) => {
-            const nonce = randomUUID();
-            const nonceHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
-            const identityToken = await provider.requestIdentityToken(nonceHash);
-            if (identityToken === null) return;
-
             const api = createApiClient({ apiUrl: adapters.apiUrl });
-            const body = { identityToken, nonce, timezone: getDeviceTimezone() };
-            const session = await readData(api.POST(`/auth/${provider.name}`, { body }));
-            await startSession(adapters, session);
+            const session = await requestSession(api, provider);
+            if (session) await startSession(adapters, session);
         },
     });
+}
+
+async function requestSession(
+    api: ApiClient,
+    provider: IdentityProvider,
+): Promise<Schemas['SessionResponse'] | null> {
+    const fields = { nonce: randomUUID(), timezone: getDeviceTimezone() };
+    const nonceHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, fields.nonce);
+    if (provider.name === 'apple') {
+        const credential = await provider.requestCredential(nonceHash);
+        if (credential === null) return null;
+        return readData(api.POST('/auth/apple', { body: { ...fields, ...credential } }));
+    }
+    const identityToken = await provider.requestIdentityToken(nonceHash);
+    if (identityToken === null) return null;
+    return readData(api.POST('/auth/google', { body: { ...fields, identityToken } }));
 }
