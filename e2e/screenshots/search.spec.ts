@@ -149,7 +149,7 @@ test('lapsed subscription', async ({ page }) => {
 
 test('database error', async ({ page }) => {
     await openNewAccount(page, 'library');
-    await failStatements(page, 'FROM searchEntries WHERE entity');
+    await failStatements(page, 'ORDER BY score DESC');
     await searchLibrary(page, 'Keyword', 'mind');
     await captureWithText(page, 'search-error', 'Something went wrong');
 });

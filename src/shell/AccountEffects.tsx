@@ -4,6 +4,7 @@ import { useSubscriptionRenewal } from '@/features/billing/hooks/useSubscription
 import { useAutoDownload } from '@/features/library/hooks/useAutoDownload';
 import { useSharedLinks } from '@/features/library/hooks/useSharedLinks';
 import { useReminders } from '@/features/reminders/hooks/useReminders';
+import { useSearchIndexing } from '@/features/search/hooks/useSearchIndexing';
 import { useAutomaticSync } from '@/hooks/useAutomaticSync';
 import { useUser } from '@/hooks/useUser';
 import { useAppearanceStore } from '@/stores/appearanceStore';
@@ -16,6 +17,7 @@ export const AccountEffects: FC = () => {
     useAutomaticSync();
     useAutoDownload();
     useReminders();
+    useSearchIndexing();
     useSharedLinks();
     useSubscriptionRenewal();
     return null;

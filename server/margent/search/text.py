@@ -26,7 +26,7 @@ SENTENCE_BOUNDARY = re.compile(
 
 def normalize_text(text: str) -> str:
     """Return the words of `text` without case, accents or punctuation, separated by spaces."""
-    folded_text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    folded_text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text)).casefold()
     return " ".join(folded_text.translate(TRANSLATION_TABLE).split())
 
 

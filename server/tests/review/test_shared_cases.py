@@ -1,8 +1,6 @@
 """The cases that the app's tests also run, so that both sides compute the same queue."""
 
-import json
 from datetime import date, datetime
-from pathlib import Path
 from uuid import UUID, uuid4
 
 import pytest
@@ -17,12 +15,9 @@ from margent.review.queue import get_daily_queue
 from margent.review.schemas import ReviewLogCreate
 from margent.sync.records import Edit
 from tests.support.factories import create_item, set_fields
+from tests.support.shared_cases import get_case_name, load_shared_cases
 
-CASES = json.loads((Path(__file__).parents[3] / "tests" / "reviewCases.json").read_bytes())
-
-
-def get_case_name(case):
-    return case["name"]
+CASES = load_shared_cases("reviewCases.json")
 
 
 def create_case_log(user, highlight, case_log):

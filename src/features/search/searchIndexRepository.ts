@@ -1,47 +1,68 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import type { Database } from '@/services/database/database';
 import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
-import { selectCount } from '@/services/database/rows';
 
-import { normalizeSearchText } from './searchText';
+import { buildEntryText } from './entryText';
 
-export const INDEX_BATCH_SIZE = 1000;
+export const INDEX_BATCH_SIZE = 500;
 
-const NEXT_BATCH = `searchIndexQueue ORDER BY sequence LIMIT ${INDEX_BATCH_SIZE}`;
+/** For each entity, the records of a batch that get an entry, and the texts of that entry. */
+const INDEX_SOURCES = {
+    highlight: {
+        table: 'highlights',
+        visibleRecords: `${VISIBLE_HIGHLIGHTS} WHERE highlights.rowid IN batch`,
+        texts: "text || ' ' || note, title || ' ' || author",
+    },
+    item: {
+        table: 'items',
+        visibleRecords: 'items WHERE rowid IN batch AND deletedAt IS NULL',
+        texts: "title || ' ' || author, annotation",
+    },
+};
 
-type SearchEntry = Record<'id' | 'entity' | 'tagIds' | 'heading' | 'body', string>;
+export type SearchEntity = keyof typeof INDEX_SOURCES;
+
+type RecordTexts = [rowId: number, rankedText: string, otherText: string];
 
 /** Empties the queue. Each batch is its own transaction, so other reads and writes interleave. */
 export async function updateSearchIndex(database: Database): Promise<void> {
-    while (await selectCount(database, 'SELECT EXISTS (SELECT 1 FROM searchIndexQueue)')) {
-        await database.runTransaction(indexNextBatch);
-    }
+    let hasIndexedRecords = true;
+    while (hasIndexedRecords) hasIndexedRecords = await indexNextBatch(database);
 }
 
-async function indexNextBatch(executor: SqlExecutor): Promise<void> {
-    const records = await executor.selectRows<SearchEntry>(
-        `WITH batch AS (SELECT id FROM ${NEXT_BATCH})
-         SELECT id, 'item' AS entity, tagIds, title || ' ' || author AS heading, annotation AS body
-         FROM items WHERE id IN batch AND deletedAt IS NULL
-         UNION ALL
-         SELECT highlights.id, 'highlight', highlights.tagIds, title || ' ' || author,
-            text || ' ' || note
-         FROM ${VISIBLE_HIGHLIGHTS} WHERE highlights.id IN batch`,
+/** Indexes up to INDEX_BATCH_SIZE queued records. Returns false if the queue was empty. */
+export async function indexNextBatch(database: Database): Promise<boolean> {
+    const [nextRecord] = await database.selectRows<{ entity: SearchEntity }>(
+        'SELECT entity FROM searchIndexQueue LIMIT 1',
     );
-    const rows = records.map(({ id, entity, tagIds, heading, body }) => [
-        id,
-        entity,
-        tagIds,
-        normalizeSearchText(` ${heading} `),
-        normalizeSearchText(` ${body} `),
+    if (!nextRecord) return false;
+    await database.runTransaction((executor) => replaceEntries(executor, nextRecord.entity));
+    return true;
+}
+
+async function replaceEntries(executor: SqlExecutor, entity: SearchEntity): Promise<void> {
+    const { table, visibleRecords, texts } = INDEX_SOURCES[entity];
+    const batch = `SELECT recordRowId FROM searchIndexQueue WHERE entity = '${entity}'
+        ORDER BY recordRowId LIMIT ${INDEX_BATCH_SIZE}`;
+    // One JSON value crosses the boundary to SQLite much faster than one row for each record.
+    const [row] = await executor.selectRows<{ records: string }>(
+        `WITH batch AS (${batch})
+         SELECT json_group_array(json_array(${table}.rowid, ${texts})) AS records
+         FROM ${visibleRecords}`,
+    );
+    const records = JSON.parse(row?.records ?? '[]') as RecordTexts[];
+    const entries = records.map(([rowId, rankedText, otherText]) => [
+        rowId,
+        buildEntryText(rankedText, otherText),
     ]);
     await executor.executeScript(
-        `DELETE FROM searchEntries WHERE id IN (SELECT id FROM ${NEXT_BATCH});
-         DELETE FROM searchIndexQueue WHERE sequence IN (SELECT sequence FROM ${NEXT_BATCH});`,
+        `DELETE FROM ${entity}SearchEntries WHERE recordRowId IN (${batch});
+         DELETE FROM searchIndexQueue WHERE entity = '${entity}' AND recordRowId IN (${batch});`,
     );
     await executor.runStatement(
-        `INSERT INTO searchEntries (id, entity, tagIds, heading, body)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-        [JSON.stringify(rows)],
+        `INSERT INTO ${entity}SearchEntries (recordRowId, text, tagIds, id)
+         SELECT record.rowid, entry.value, record.tagIds, record.id
+         FROM json_each(?) AS entry CROSS JOIN ${table} AS record ON record.rowid = entry.key`,
+        [JSON.stringify(Object.fromEntries(entries))],
     );
 }

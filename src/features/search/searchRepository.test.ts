@@ -1,6 +1,7 @@
 import type { RecordStore } from '@/services/sync/recordStore';
 import { createHighlight, createItem, createTag, createTestStore, setFields } from '@tests/records';
 
+import { MAX_MATCH_COUNT } from './keywordQuery';
 import { INDEX_BATCH_SIZE } from './searchIndexRepository';
 import { findKeywordMatches } from './searchRepository';
 import { parseTerms } from './searchText';
@@ -85,6 +86,37 @@ describe('ranking', () => {
     });
 });
 
+describe('ranking of more than MAX_MATCH_COUNT matches', () => {
+    async function insertHighlights(text: string, highlightCount: number) {
+        await store.database.runStatement(
+            `INSERT INTO highlights (id, createdAt, updatedAt, itemId, text)
+             SELECT key, '', '', ?, value FROM json_each(?)`,
+            [await createItem(store), JSON.stringify(Array(highlightCount).fill(text))],
+        );
+    }
+
+    it.each([
+        ['art', 'A portrait of the artist.', 'Heart.'],
+        ['art', 'Life is short and art is long.', 'Artist.'],
+        ['art', 'Art.', 'Art is long.'],
+        ['мир', 'Война и мир', 'Мираж'],
+        ['quiet mind', 'The mind is quiet at last.', 'Quiet reminder.'],
+        ['quiet mi', 'She had a quiet mind.', 'Mind, quiet.'],
+        ['thoreau art', 'A portrait of the artist.', 'Heart.'],
+    ])('for %s, puts "%s" before newer copies of "%s"', async (query, bestText, otherText) => {
+        const bestId = await createHighlight(store, { text: bestText });
+        await insertHighlights(otherText, 6 * MAX_MATCH_COUNT);
+
+        expect((await findHighlightIds(query))[0]).toBe(bestId);
+    });
+
+    it('returns MAX_MATCH_COUNT distinct ids', async () => {
+        await insertHighlights('Art.', MAX_MATCH_COUNT + 1);
+
+        expect(new Set(await findHighlightIds('art')).size).toBe(MAX_MATCH_COUNT);
+    });
+});
+
 describe('indexing', () => {
     let itemId: string;
     let highlightId: string;
@@ -123,6 +155,13 @@ describe('indexing', () => {
         await store.database.runStatement('DELETE FROM highlights');
 
         expect(await findHighlightIds('pond')).toEqual([]);
+    });
+
+    it('follows a new highlight that reuses the rowid of a purged one', async () => {
+        await store.database.runStatement('DELETE FROM highlights');
+        const newId = await createHighlight(store, { itemId, text: 'Another pond.' });
+
+        expect(await findHighlightIds('pond')).toEqual([newId]);
     });
 
     it('indexes a backlog of more than one batch', async () => {

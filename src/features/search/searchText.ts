@@ -2,8 +2,10 @@ const MAX_TERM_COUNT = 12;
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel marks, apostrophes and soft hyphens.
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f'’\u00ad]/g;
-// "#" is not a separator, so that "C#" stays a word. "+" is a symbol, not punctuation.
-const SEPARATORS = /(?:(?!#)[\p{P}\s])+/gu;
+// "#" is excluded, so that "C#" stays a word. "+" is a symbol, not punctuation.
+const PUNCTUATION = /[^\P{P}#]/gu;
+// A single space does not match, because replacing each one with itself is slow.
+const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
 const UNDECOMPOSABLE_LETTERS: Record<string, string> = {
     æ: 'ae',
     œ: 'oe',
@@ -23,7 +25,8 @@ export function normalizeSearchText(text: string): string {
         .toLowerCase()
         .replace(IGNORED_CHARACTERS, '')
         .replace(UNDECOMPOSABLE_LETTER, (letter) => UNDECOMPOSABLE_LETTERS[letter] ?? letter)
-        .replace(SEPARATORS, ' ');
+        .replace(PUNCTUATION, ' ')
+        .replace(IRREGULAR_WHITESPACE, ' ');
 }
 
 /** Returns the normalized words of `query`. The "#" before a tag name is dropped. */

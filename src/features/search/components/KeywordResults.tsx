@@ -3,13 +3,13 @@ import type { FC } from 'react';
 import { PanelSkeleton } from '@/components/PanelSkeleton';
 import { QueryView } from '@/components/QueryView';
 
+import { NoResultsView } from './NoResultsView';
+import { ResultList } from './ResultList';
 import { useKeywordSearch } from '../hooks/useKeywordSearch';
 import type { SearchState } from '../hooks/useSearchState';
 import { useServerSearch } from '../hooks/useServerSearch';
+import { MAX_MATCH_COUNT } from '../keywordQuery';
 import { buildItemSection, type ResultSection, type SectionName } from '../resultRows';
-import { MAX_MATCH_COUNT } from '../searchRepository';
-import { NoResultsView } from './NoResultsView';
-import { ResultList } from './ResultList';
 
 /** Matches in the local database, followed by the server's matches in the full text of items. */
 export const KeywordResults: FC<{ search: SearchState }> = ({ search }) => {

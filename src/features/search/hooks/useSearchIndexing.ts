@@ -1,12 +1,14 @@
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useEffect } from 'react';
 
-import { updateSearchIndex } from '../searchIndexRepository';
+import { useServices } from '@/hooks/useServices';
 
-/** Indexes changes while the screen is open, so that the first keystroke does not wait for it. */
+import { startBackgroundIndexing } from '../backgroundIndexing';
+
+/** Indexes changes after each sync, so that a search does not wait for them. */
 export function useSearchIndexing(): void {
-    useLocalQuery({
-        queryKey: ['searchIndex'],
-        tables: ['highlights', 'items'],
-        queryFn: (database) => updateSearchIndex(database).then(() => null),
-    });
+    const { store, syncScheduler } = useServices();
+    useEffect(
+        () => startBackgroundIndexing(store.database, syncScheduler.activity),
+        [store, syncScheduler],
+    );
 }

@@ -13,7 +13,6 @@ import { RequestErrorNote } from '../components/RequestErrorNote';
 import { SearchBody } from '../components/SearchBody';
 import { SearchField } from '../components/SearchField';
 import { useLibraryCounts } from '../hooks/useLibraryCounts';
-import { useSearchIndexing } from '../hooks/useSearchIndexing';
 import { useSearchState } from '../hooks/useSearchState';
 import { SEARCH_MODES } from '../types';
 
@@ -22,7 +21,6 @@ export const SearchScreen: FC = () => {
     const isOnline = useIsOnline();
     const search = useSearchState();
     const counts = useLibraryCounts();
-    useSearchIndexing();
 
     const overline = counts?.itemCount
         ? [

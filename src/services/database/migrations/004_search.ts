@@ -1,54 +1,64 @@
-// SQLite cannot fold case or accents beyond ASCII, so JavaScript builds the search entries.
-// Triggers only record which ids changed, which keeps writes and sync fast.
-export const searchMigration = `
--- One row for each visible highlight and item. Its texts are normalized words between spaces.
-CREATE TABLE searchEntries (
-    id TEXT PRIMARY KEY,
-    entity TEXT NOT NULL,
+// `buildEntryText` writes `text`: the words that decide the rank, a line feed, and the other words.
+const ENTRY_COLUMNS = `
+    recordRowId INTEGER PRIMARY KEY,
+    text TEXT NOT NULL,
+    rankedLength INTEGER NOT NULL AS (instr(text, char(10))) STORED,
     tagIds TEXT NOT NULL,
-    heading TEXT NOT NULL,
-    body TEXT NOT NULL
-) STRICT;
-CREATE INDEX itemSearchEntries ON searchEntries (entity) WHERE entity = 'item';
+    id TEXT NOT NULL`;
 
-CREATE TABLE searchIndexQueue (sequence INTEGER PRIMARY KEY, id TEXT NOT NULL) STRICT;
-INSERT INTO searchIndexQueue (id) SELECT id FROM items UNION ALL SELECT id FROM highlights;
+// SQLite cannot fold case or accents beyond ASCII, so JavaScript builds the search entries.
+// Triggers only record which rows changed, which keeps writes and sync fast. The key is the
+// record's rowid, because an index of random ids would rewrite most of its pages in every batch.
+export const searchMigration = `
+CREATE TABLE highlightSearchEntries (${ENTRY_COLUMNS}) STRICT;
+CREATE TABLE itemSearchEntries (${ENTRY_COLUMNS}) STRICT;
+
+CREATE TABLE searchIndexQueue (
+    entity TEXT NOT NULL,
+    recordRowId INTEGER NOT NULL,
+    PRIMARY KEY (entity, recordRowId)
+) STRICT, WITHOUT ROWID;
+INSERT INTO searchIndexQueue
+SELECT 'item', rowid FROM items UNION ALL SELECT 'highlight', rowid FROM highlights;
 
 CREATE TRIGGER enqueueInsertedHighlight AFTER INSERT ON highlights
 BEGIN
-    INSERT INTO searchIndexQueue (id) VALUES (new.id);
+    INSERT INTO searchIndexQueue VALUES ('highlight', new.rowid) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER enqueueUpdatedHighlight AFTER UPDATE ON highlights
 WHEN (old.text, old.note, old.tagIds, old.itemId, old.deletedAt)
     IS NOT (new.text, new.note, new.tagIds, new.itemId, new.deletedAt)
 BEGIN
-    INSERT INTO searchIndexQueue (id) VALUES (new.id);
+    INSERT INTO searchIndexQueue VALUES ('highlight', new.rowid) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER enqueueDeletedHighlight AFTER DELETE ON highlights
 BEGIN
-    INSERT INTO searchIndexQueue (id) VALUES (old.id);
+    INSERT INTO searchIndexQueue VALUES ('highlight', old.rowid) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER enqueueInsertedItem AFTER INSERT ON items
 BEGIN
-    INSERT INTO searchIndexQueue (id)
-    SELECT new.id UNION ALL SELECT id FROM highlights WHERE itemId = new.id;
+    INSERT INTO searchIndexQueue SELECT 'item', new.rowid
+    UNION ALL SELECT 'highlight', rowid FROM highlights WHERE itemId = new.id
+    ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER enqueueUpdatedItem AFTER UPDATE ON items
 WHEN (old.title, old.author, old.annotation, old.tagIds, old.deletedAt)
     IS NOT (new.title, new.author, new.annotation, new.tagIds, new.deletedAt)
 BEGIN
-    INSERT INTO searchIndexQueue (id)
-    SELECT new.id UNION ALL SELECT id FROM highlights WHERE itemId = new.id;
+    INSERT INTO searchIndexQueue SELECT 'item', new.rowid
+    UNION ALL SELECT 'highlight', rowid FROM highlights WHERE itemId = new.id
+    ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER enqueueDeletedItem AFTER DELETE ON items
 BEGIN
-    INSERT INTO searchIndexQueue (id)
-    SELECT old.id UNION ALL SELECT id FROM highlights WHERE itemId = old.id;
+    INSERT INTO searchIndexQueue SELECT 'item', old.rowid
+    UNION ALL SELECT 'highlight', rowid FROM highlights WHERE itemId = old.id
+    ON CONFLICT DO NOTHING;
 END;
 
 CREATE TABLE recentQueries (
