@@ -1,11 +1,12 @@
 """The SQLAlchemy session and the base class of all models."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable, Sequence
 from datetime import datetime
 from typing import Any, ClassVar, Literal
+from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Double, MetaData, Text, event
+from sqlalchemy import ARRAY, BindParameter, DateTime, Double, MetaData, Text, Uuid, event, literal
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -40,6 +41,11 @@ db = SQLAlchemy(
         "hide_parameters": True,
     },
 )
+
+
+def bind_id_array(ids: Iterable[UUID]) -> BindParameter[Sequence[UUID]]:
+    """Bind `ids` as one array, which compiles faster than a parameter for each id."""
+    return literal(list(ids), ARRAY(Uuid))
 
 
 def get_transaction_state() -> dict[str, Any]:

@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from margent.sync.models import SyncedRecord
 
@@ -23,6 +23,7 @@ class ReviewCard(SyncedRecord):
     id: Mapped[UUID] = mapped_column(
         ForeignKey("highlights.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
     )
+    highlight_id: Mapped[UUID] = synonym("id")
     ease: Mapped[float] = mapped_column(default=INITIAL_EASE)
     interval_days: Mapped[float] = mapped_column(default=INITIAL_INTERVAL_DAYS)
     repetitions: Mapped[int] = mapped_column(default=0)

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, computed_field, model_validator
+from pydantic import Field, model_validator
 
 from margent.core.schemas import RequestSchema, RequestTimestamp, ResponseSchema, ResponseTimestamp
 from margent.library.schemas import RecordResponse
@@ -29,10 +29,7 @@ class ReviewCardResponse(ResponseSchema):
     queue_order: int
     """Orders cards with equal `dueAt`. An import assigns it so that books interleave."""
     updated_at: ResponseTimestamp
-
-    @computed_field
-    def highlight_id(self) -> UUID:
-        return self.id
+    highlight_id: UUID
 
 
 class ReviewLogCreate(RequestSchema):

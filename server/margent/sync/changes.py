@@ -4,10 +4,10 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import any_, func, insert, select
 
 from margent.accounts.models import User
-from margent.core.database import db
+from margent.core.database import bind_id_array, db
 from margent.core.errors import InvalidInputError, NotFoundError
 from margent.core.schemas import RequestSchema
 from margent.review.schemas import ReviewLogCreate
@@ -36,9 +36,8 @@ def apply_changes(user: User, timed_changes: list[TimedChange]) -> None:
         # After a backup is restored, several devices create the same record.
         if change.op != "create" or (change.entity, change.entity_id) not in stored_records:
             _apply_change(user, change, payload, timed_change.edit)
-    db.session.execute(
-        insert(AppliedChange), [{"user_id": user.id, "id": change.id} for change in changes]
-    )
+    change_ids = func.unnest(bind_id_array(change.id for change in changes))
+    db.session.execute(insert(AppliedChange).values(user_id=user.id, id=change_ids).inline())
 
 
 def _validate_payload(change: Change) -> RequestSchema | None:
@@ -84,7 +83,9 @@ def _load_affected_records(
     records: dict[RecordKey, SyncedRecord] = {}
     for name, record_ids in ids_by_entity.items():
         model = ENTITIES[name].model
-        statement = select(model).where(model.user_id == user_id, model.id.in_(record_ids))
+        statement = select(model).where(
+            model.user_id == user_id, model.id == any_(bind_id_array(record_ids))
+        )
         records |= {(name, record.id): record for record in db.session.scalars(statement)}
     return records
 
@@ -97,7 +98,7 @@ def _require_no_purged_creates(user_id: UUID, changes: list[Change]) -> None:
         select(Tombstone.entity_id).where(
             Tombstone.user_id == user_id,
             Tombstone.entity.in_({change.entity for change in creates}),
-            Tombstone.entity_id.in_(change.entity_id for change in creates),
+            Tombstone.entity_id == any_(bind_id_array(change.entity_id for change in creates)),
         )
     )
     if purged_id is not None:

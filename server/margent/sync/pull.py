@@ -6,7 +6,7 @@ The statements are built once, with bound parameters, because every sync runs th
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Any, TypedDict
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -23,6 +23,7 @@ from margent.core.database import db
 from margent.library.models import Highlight, Item
 from margent.sync.entities import ENTITIES, Entity, RecordKey
 from margent.sync.models import SyncedRecord, Tombstone
+from margent.sync.record_json import EncodedRecord, select_encoded_rows
 
 MAX_PAGE_RECORD_COUNT = 2000
 MAX_PAGE_TEXT_BYTES = 2 * 1024**2
@@ -38,15 +39,9 @@ TEXT_SIZES: dict[str, ColumnElement[int]] = {
 }
 
 
-class RecordFields(TypedDict):
-    entity: str
-    entity_id: UUID
-    data: dict[str, Any] | None
-
-
 @dataclass(frozen=True)
 class Page:
-    records: list[RecordFields]
+    records: list[EncodedRecord]
     cursor: int
 
 
@@ -59,8 +54,7 @@ def _match_revision_range(model: type[SyncedRecord | Tombstone]) -> ColumnElemen
 
 
 def _build_records_statement(entity: Entity, condition: ColumnElement[bool]) -> Executable:
-    columns = [entity.model.__table__.c[name] for name in entity.response_schema.model_fields]
-    return select(*columns).where(entity.model.user_id == bindparam("user_id"), condition)
+    return select_encoded_rows(entity, (entity.model.user_id == bindparam("user_id")) & condition)
 
 
 def _build_sizes_statement() -> Executable:
@@ -98,28 +92,28 @@ def pull_page(user_id: UUID, cursor: int, last_revision: int) -> Page:
     end_revision, sources = _measure_page(user_id, cursor, last_revision)
     parameters = {"user_id": user_id, "cursor": cursor, "end_revision": end_revision}
 
-    records: list[RecordFields] = []
+    records: list[EncodedRecord] = []
     for name, statement in SELECT_BY_REVISION.items():
         if name in sources:
             records += _read_records(name, statement, parameters)
     if TOMBSTONE_SOURCE in sources:
         tombstones = db.session.execute(SELECT_TOMBSTONES, parameters)
-        records += [_build_absent_record(name, record_id) for name, record_id in tombstones]
+        records += [EncodedRecord(name, record_id) for name, record_id in tombstones]
     return Page(records, end_revision)
 
 
-def load_records(user_id: UUID, keys: Iterable[RecordKey]) -> list[RecordFields]:
-    """Return the current record for each of `keys`, with `data` None if it does not exist."""
+def load_records(user_id: UUID, keys: Iterable[RecordKey]) -> list[EncodedRecord]:
+    """Return the current record for each of `keys`, with null data if it does not exist."""
     ids_by_entity: dict[str, list[UUID]] = defaultdict(list)
     for name, record_id in keys:
         ids_by_entity[name].append(record_id)
 
-    records: list[RecordFields] = []
+    records: list[EncodedRecord] = []
     for name, ids in ids_by_entity.items():
         stored_records = _read_records(name, SELECT_BY_ID[name], {"user_id": user_id, "ids": ids})
-        absent_ids = set(ids) - {record["entity_id"] for record in stored_records}
+        absent_ids = set(ids) - {record.entity_id for record in stored_records}
         records += stored_records
-        records += [_build_absent_record(name, record_id) for record_id in absent_ids]
+        records += [EncodedRecord(name, record_id) for record_id in absent_ids]
     return records
 
 
@@ -139,12 +133,6 @@ def _measure_page(user_id: UUID, cursor: int, last_revision: int) -> tuple[int, 
 
 def _read_records(
     name: str, statement: Executable, parameters: dict[str, Any]
-) -> list[RecordFields]:
-    result = db.session.connection().execute(statement, parameters)
-    column_names = list(result.keys())
-    rows = (dict(zip(column_names, row, strict=True)) for row in result.all())
-    return [{"entity": name, "entity_id": row["id"], "data": row} for row in rows]
-
-
-def _build_absent_record(name: str, record_id: UUID) -> RecordFields:
-    return {"entity": name, "entity_id": record_id, "data": None}
+) -> list[EncodedRecord]:
+    rows = db.session.connection().execute(statement, parameters).all()
+    return [EncodedRecord(name, record_id, data_json) for record_id, data_json in rows]

@@ -5,16 +5,17 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import any_, select
 from sqlalchemy.exc import DataError, IntegrityError
 
 from margent.accounts.models import User
-from margent.core.clock import UNIX_EPOCH, get_current_time
-from margent.core.database import db
+from margent.core.clock import get_current_time
+from margent.core.database import bind_id_array, db
 from margent.core.errors import ApiError, InvalidInputError, convert_validation_error
 from margent.core.schemas import ErrorResponse
 from margent.sync.changes import TimedChange, apply_changes
-from margent.sync.models import AppliedChange, DeviceClock
+from margent.sync.device_clocks import advance_device_clock, read_device_clock
+from margent.sync.models import AppliedChange
 from margent.sync.records import Edit, lock_user
 from margent.sync.schemas import Change, ChangeResult, SyncRequest
 
@@ -24,19 +25,14 @@ logger = logging.getLogger(__name__)
 def push_changes(user: User, request: SyncRequest) -> list[ChangeResult]:
     """Apply `request.changes` in order and commit. A change that fails leaves the others intact."""
     received_at = get_current_time()
-    lock_user(user.id)
-    clock = _get_device_clock(user.id, request.device_id)
-
-    timed_changes = []
-    for change in _select_unapplied_changes(user.id, request.changes):
-        clock.min_edited_at = compute_edit_time(
-            change.created_at, request.sent_at, received_at, clock.min_edited_at
-        )
-        timed_changes.append(TimedChange(change, Edit(clock.min_edited_at, request.device_id)))
-    if not request.has_more_changes:
-        clock.min_edited_at = max(clock.min_edited_at, received_at)
-
+    timed_changes = _assign_edit_times(user.id, request, received_at) if request.changes else []
     errors = _apply_valid_changes(user, timed_changes)
+
+    edit_times = [timed_change.edit.time for timed_change in timed_changes]
+    if not request.has_more_changes:
+        edit_times.append(received_at)
+    if edit_times:
+        advance_device_clock(user.id, request.device_id, max(edit_times))
     db.session.commit()
     return [_build_result(change, errors.get(change.id)) for change in request.changes]
 
@@ -53,20 +49,23 @@ def compute_edit_time(
     return received_at - min(age, received_at - min_edited_at)
 
 
-def _get_device_clock(user_id: UUID, device_id: str) -> DeviceClock:
-    clock = db.session.get(DeviceClock, (user_id, device_id))
-    if clock is None:
-        clock = DeviceClock(user_id=user_id, device_id=device_id, min_edited_at=UNIX_EPOCH)
-        db.session.add(clock)
-    return clock
+def _assign_edit_times(
+    user_id: UUID, request: SyncRequest, received_at: datetime
+) -> list[TimedChange]:
+    """Lock the user, and return the unapplied changes of `request` with their edit times."""
+    lock_user(user_id)
+    edited_at = read_device_clock(user_id, request.device_id)
+    timed_changes = []
+    for change in _select_unapplied_changes(user_id, request.changes):
+        edited_at = compute_edit_time(change.created_at, request.sent_at, received_at, edited_at)
+        timed_changes.append(TimedChange(change, Edit(edited_at, request.device_id)))
+    return timed_changes
 
 
 def _select_unapplied_changes(user_id: UUID, changes: list[Change]) -> list[Change]:
-    if not changes:
-        return []
     changes_by_id = {change.id: change for change in changes}
     statement = select(AppliedChange.id).where(
-        AppliedChange.user_id == user_id, AppliedChange.id.in_(list(changes_by_id))
+        AppliedChange.user_id == user_id, AppliedChange.id == any_(bind_id_array(changes_by_id))
     )
     applied_ids = set(db.session.scalars(statement))
     return [change for change in changes_by_id.values() if change.id not in applied_ids]

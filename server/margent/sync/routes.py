@@ -2,7 +2,6 @@ import click
 from flask import Response
 
 from margent.auth.access import create_session_blueprint, get_current_user
-from margent.core.responses import create_response
 from margent.sync.schemas import SyncRequest, SyncResponse
 from margent.sync.service import rotate_sync_epochs, synchronize_device
 
@@ -13,7 +12,7 @@ BLUEPRINTS = [blueprint]
 @blueprint.post("/sync", responses={200: SyncResponse})
 def sync_device(body: SyncRequest) -> Response:
     """Push a device's changes and pull one page of records"""
-    return create_response(synchronize_device(get_current_user(), body))
+    return Response(synchronize_device(get_current_user(), body), mimetype="application/json")
 
 
 @blueprint.cli.command("rotate-epoch")

@@ -39,6 +39,15 @@ def test_changes_of_one_device_keep_their_order_when_its_clock_goes_back(client,
     assert item.title == "Second"
 
 
+def test_edit_is_not_dated_before_the_last_complete_sync_of_its_device(client, item):
+    post_sync(client, build_change("item", "update", item.id, title="Seen"), device_id="a")
+    post_sync(client, device_id="b")
+    backdated_change = build_change("item", "update", item.id, age=HOUR, title="Replaced")
+    post_sync(client, backdated_change, device_id="b")
+
+    assert item.title == "Replaced"
+
+
 def test_edit_does_not_revive_a_deleted_item(client, item):
     post_sync(client, build_change("item", "delete", item.id, age=HOUR), device_id="a")
     post_sync(client, build_change("item", "update", item.id, title="Emma"), device_id="b")
