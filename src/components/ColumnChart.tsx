@@ -18,6 +18,7 @@ export interface ChartColumn {
     /** What a screen reader announces, such as "Friday, 12 cards". */
     accessibilityLabel: string;
     isEmphasized?: boolean;
+    isValueHidden?: boolean;
 }
 
 interface ColumnChartProps {
@@ -68,7 +69,7 @@ const ChartBar: FC<{ column: ChartColumn; fraction: number; maxHeight: number }>
             alignItems="center"
             gap="xs"
         >
-            <Text {...textProps}>{column.value}</Text>
+            {!column.isValueHidden && <Text {...textProps}>{column.value}</Text>}
             <Animated.View style={[{ width: 20, borderRadius: 6, backgroundColor }, heightStyle]} />
             <Text {...textProps} numberOfLines={1}>
                 {column.label}

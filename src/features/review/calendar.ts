@@ -21,7 +21,7 @@ export function listMonthWeeks(date: Date): Date[][] {
     return eachWeekOfInterval(month, getWeekOptions()).map(listWeekDates);
 }
 
-function getWeekOptions(): { weekStartsOn: Day } {
+export function getWeekOptions(): { weekStartsOn: Day } {
     // Sunday is 1 in expo-localization and 0 in date-fns.
     const { firstWeekday } = getCalendars()[0];
     return { weekStartsOn: firstWeekday ? ((firstWeekday - 1) as Day) : MONDAY };

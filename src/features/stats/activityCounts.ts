@@ -1,3 +1,5 @@
+import type { WeekOptions } from 'date-fns';
+
 import type { SqlExecutor } from '@/platform/sqlite';
 import { countVisibleHighlights } from '@/services/database/highlightRepository';
 
@@ -11,10 +13,11 @@ export interface ActivityCounts extends Record<Period, PeriodCounts> {
 export async function getActivityCounts(
     executor: SqlExecutor,
     today: Date,
+    weekOptions: WeekOptions,
 ): Promise<ActivityCounts> {
     return {
-        week: await countActivitySince(executor, getPeriodStart('week', today)),
-        month: await countActivitySince(executor, getPeriodStart('month', today)),
+        week: await countActivitySince(executor, getPeriodStart('week', today, weekOptions)),
+        month: await countActivitySince(executor, getPeriodStart('month', today, weekOptions)),
         totalHighlightCount: await countVisibleHighlights(executor),
     };
 }

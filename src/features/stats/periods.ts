@@ -1,11 +1,11 @@
-import { subDays } from 'date-fns/subDays';
+import type { WeekOptions } from 'date-fns';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
+/** Calendar periods, not the last 7 or 30 days. */
 export const PERIODS = ['week', 'month'] as const;
 export type Period = (typeof PERIODS)[number];
 
-/** A period ends today. A month is four whole weeks, so that its bars are comparable. */
-export const PERIOD_DAY_COUNTS: Record<Period, number> = { week: 7, month: 28 };
-
-export function getPeriodStart(period: Period, today: Date): Date {
-    return subDays(today, PERIOD_DAY_COUNTS[period] - 1);
+export function getPeriodStart(period: Period, date: Date, weekOptions: WeekOptions): Date {
+    return period === 'week' ? startOfWeek(date, weekOptions) : startOfMonth(date);
 }

@@ -2,6 +2,7 @@ import { createItem, createTestStore } from '@tests/records';
 
 import { getReadingSummaries } from './readingSummary';
 
+// A Thursday.
 const TODAY = new Date(2027, 2, 18);
 
 async function summarizeSessions(secondsByLocalTime: Record<string, number>) {
@@ -11,18 +12,18 @@ async function summarizeSessions(secondsByLocalTime: Record<string, number>) {
         const fields = { itemId, seconds, startedAt: new Date(localTime).toISOString() };
         await store.writeRecords((writer) => writer.createRecord('readingSession', fields));
     }
-    return getReadingSummaries(store.database, TODAY);
+    return getReadingSummaries(store.database, TODAY, { weekStartsOn: 0 });
 }
 
 it('assigns each session to the local day on which it started', async () => {
     const { week } = await summarizeSessions({
-        '2027-03-11T23:59': 60,
-        '2027-03-12T00:00': 120,
-        '2027-03-14T23:30': 180,
+        '2027-03-13T23:59': 60,
+        '2027-03-14T00:00': 120,
+        '2027-03-16T23:30': 180,
         '2027-03-18T23:59': 240,
     });
 
-    expect(week.bars.map((bar) => bar.minutes)).toEqual([2, 0, 3, 0, 0, 0, 4]);
+    expect(week.bars.map((bar) => bar.minutes)).toEqual([2, 0, 3, 0, 4, 0, 0]);
 });
 
 it('sums the seconds of a day before rounding them to minutes', async () => {
@@ -35,23 +36,29 @@ it('sums the seconds of a day before rounding them to minutes', async () => {
     expect(week).toMatchObject({ totalMinutes: 1, readDayCount: 1 });
 });
 
-it('compares a week with the seven days before it', async () => {
+it('compares a week with the same days of the week before', async () => {
     const { week } = await summarizeSessions({
-        '2027-03-04T12:00': 6000,
-        '2027-03-05T12:00': 600,
-        '2027-03-12T12:00': 1800,
+        '2027-03-11T12:00': 600,
+        '2027-03-12T12:00': 6000,
+        '2027-03-15T12:00': 1800,
     });
 
     expect(week).toMatchObject({ totalMinutes: 30, previousMinutes: 10 });
 });
 
-it('has one bar per week in a month', async () => {
+it('averages over the days that have begun', async () => {
+    const { week } = await summarizeSessions({ '2027-03-15T12:00': 3000 });
+
+    expect(week.averageMinutes).toBe(10);
+});
+
+it('has one bar for every seven days of the calendar month', async () => {
     const { month } = await summarizeSessions({
-        '2027-02-18T12:00': 6000,
-        '2027-02-19T12:00': 300,
-        '2027-03-12T12:00': 600,
+        '2027-02-28T12:00': 6000,
+        '2027-03-01T12:00': 300,
+        '2027-03-15T12:00': 600,
         '2027-03-18T12:00': 600,
     });
 
-    expect(month.bars.map((bar) => bar.minutes)).toEqual([5, 0, 0, 20]);
+    expect(month.bars.map((bar) => bar.minutes)).toEqual([5, 0, 20, 0, 0]);
 });

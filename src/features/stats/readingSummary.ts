@@ -1,57 +1,84 @@
+import type { WeekOptions } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { SqlExecutor } from '@/platform/sqlite';
 
-import { getPeriodStart, type Period, PERIOD_DAY_COUNTS } from './periods';
+import { getPeriodStart, type Period } from './periods';
 import { listDailyReadingSeconds } from './statsRepository';
 
-const DAYS_PER_BAR: Record<Period, number> = { week: 1, month: 7 };
+const DAYS_PER_BAR: Record<Period, number> = { week: 1, month: daysInWeek };
 
 export interface ReadingSummary {
     period: Period;
-    totalMinutes: number;
-    /** The total of the period of the same length before this one. */
-    previousMinutes: number;
+    dayCount: number;
     readDayCount: number;
-    /** Oldest first. */
+    totalMinutes: number;
+    /** Per day, up to and including today. */
+    averageMinutes: number;
+    /** The total of the period before this one, after the same number of days. */
+    previousMinutes: number;
+    /** The whole period, oldest first. */
     bars: { startDate: Date; minutes: number }[];
+    /** The index of the bar that includes today. */
+    currentBarIndex: number;
 }
 
-/** Summarizes the reading time of the week and of the month that end on `today`. */
+/** Summarizes the reading time of the week and of the month that contain `today`. */
 export async function getReadingSummaries(
     executor: SqlExecutor,
     today: Date,
+    weekOptions: WeekOptions,
 ): Promise<Record<Period, ReadingSummary>> {
-    const dailySeconds = await listDailyReadingSeconds(
-        executor,
-        today,
-        2 * PERIOD_DAY_COUNTS.month,
-    );
-    // Each day is rounded before summing, so that the bars add up to totalMinutes.
-    const dailyMinutes = dailySeconds.map((seconds) => Math.round(seconds / 60));
     return {
-        week: summarizePeriod('week', today, dailyMinutes),
-        month: summarizePeriod('month', today, dailyMinutes),
+        week: await summarizePeriod(executor, 'week', today, weekOptions),
+        month: await summarizePeriod(executor, 'month', today, weekOptions),
     };
 }
 
-function summarizePeriod(period: Period, today: Date, dailyMinutes: number[]): ReadingSummary {
-    const dayCount = PERIOD_DAY_COUNTS[period];
+async function summarizePeriod(
+    executor: SqlExecutor,
+    period: Period,
+    today: Date,
+    weekOptions: WeekOptions,
+): Promise<ReadingSummary> {
+    const periodStart = getPeriodStart(period, today, weekOptions);
+    const previousEnd = addDays(periodStart, -1);
+    const previousStart = getPeriodStart(period, previousEnd, weekOptions);
+    const dailyMinutes = await listDailyMinutes(executor, periodStart, today);
+    const previousDailyMinutes = await listDailyMinutes(executor, previousStart, previousEnd);
+    const dayCount = period === 'week' ? daysInWeek : getDaysInMonth(today);
     const daysPerBar = DAYS_PER_BAR[period];
-    const periodMinutes = dailyMinutes.slice(-dayCount);
+    const totalMinutes = sumValues(dailyMinutes);
     return {
         period,
-        totalMinutes: sumValues(periodMinutes),
-        previousMinutes: sumValues(dailyMinutes.slice(-2 * dayCount, -dayCount)),
-        readDayCount: periodMinutes.filter((minutes) => minutes > 0).length,
-        bars: Array.from({ length: dayCount / daysPerBar }, (_, barIndex) => {
+        dayCount,
+        readDayCount: dailyMinutes.filter((minutes) => minutes > 0).length,
+        totalMinutes,
+        averageMinutes: Math.round(totalMinutes / dailyMinutes.length),
+        previousMinutes: sumValues(previousDailyMinutes.slice(0, dailyMinutes.length)),
+        bars: Array.from({ length: Math.ceil(dayCount / daysPerBar) }, (_, barIndex) => {
             const dayIndex = barIndex * daysPerBar;
             return {
-                startDate: addDays(getPeriodStart(period, today), dayIndex),
-                minutes: sumValues(periodMinutes.slice(dayIndex, dayIndex + daysPerBar)),
+                startDate: addDays(periodStart, dayIndex),
+                minutes: sumValues(dailyMinutes.slice(dayIndex, dayIndex + daysPerBar)),
             };
         }),
+        currentBarIndex: Math.floor((dailyMinutes.length - 1) / daysPerBar),
     };
+}
+
+async function listDailyMinutes(
+    executor: SqlExecutor,
+    firstDate: Date,
+    lastDate: Date,
+): Promise<number[]> {
+    const dayCount = differenceInCalendarDays(lastDate, firstDate) + 1;
+    const dailySeconds = await listDailyReadingSeconds(executor, lastDate, dayCount);
+    // Each day is rounded before summing, so that the bars add up to totalMinutes.
+    return dailySeconds.map((seconds) => Math.round(seconds / 60));
 }
 
 function sumValues(values: number[]): number {

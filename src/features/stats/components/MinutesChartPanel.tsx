@@ -8,7 +8,6 @@ import { PanelHeader } from '@/components/PanelHeader';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { Text } from '@/components/Text';
 
-import { PERIOD_DAY_COUNTS } from '../periods';
 import type { ReadingSummary } from '../readingSummary';
 
 const LABEL_FORMATS = {
@@ -19,7 +18,7 @@ const LABEL_FORMATS = {
 export const MinutesChartPanel: FC<{ summary: ReadingSummary }> = ({ summary }) => {
     const { t, i18n } = useTranslation();
     const navigation = useNavigation();
-    const { period, totalMinutes, bars } = summary;
+    const { period, totalMinutes, averageMinutes, bars, currentBarIndex } = summary;
 
     if (totalMinutes === 0) {
         return (
@@ -38,14 +37,14 @@ export const MinutesChartPanel: FC<{ summary: ReadingSummary }> = ({ summary }) 
         );
     }
 
-    const averageMinutes = Math.round(totalMinutes / PERIOD_DAY_COUNTS[period]);
     const columns = bars.map(({ startDate, minutes }, index) => {
         const label = startDate.toLocaleDateString(i18n.language, LABEL_FORMATS[period]);
         return {
             label,
             value: minutes,
             accessibilityLabel: t(`stats.chart.bars.${period}`, { label, count: minutes }),
-            isEmphasized: index === bars.length - 1,
+            isEmphasized: index === currentBarIndex,
+            isValueHidden: index > currentBarIndex,
         };
     });
     return (

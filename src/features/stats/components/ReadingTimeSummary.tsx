@@ -9,15 +9,13 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatDuration, splitDuration } from '@/i18n/formatDuration';
 
 import { ReadingTrend } from './ReadingTrend';
-import { PERIOD_DAY_COUNTS } from '../periods';
 import type { ReadingSummary } from '../readingSummary';
 
 /** The ring of days read beside the total reading time, for a featured surface. */
 export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary }) => {
     const { t } = useTranslation();
     const isNarrow = useIsNarrowLayout();
-    const { period, totalMinutes, readDayCount } = summary;
-    const dayCount = PERIOD_DAY_COUNTS[period];
+    const { totalMinutes, readDayCount, dayCount } = summary;
     return (
         <Row gap="l" flexWrap="wrap">
             <Box accessible role="img" aria-label={t('stats.daysRead', { readDayCount, dayCount })}>

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { getWeekOptions } from '@/features/review/calendar';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 
@@ -10,6 +11,6 @@ export function useActivityCounts(): UseQueryResult<ActivityCounts> {
     return useLocalQuery({
         queryKey: ['activityCounts', today],
         tables: ['items', 'highlights', 'reviewLogs'],
-        queryFn: (database) => getActivityCounts(database, today),
+        queryFn: (database) => getActivityCounts(database, today, getWeekOptions()),
     });
 }

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { getWeekOptions } from '@/features/review/calendar';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 
@@ -11,6 +12,6 @@ export function useReadingSummaries(): UseQueryResult<Record<Period, ReadingSumm
     return useLocalQuery({
         queryKey: ['readingSummaries', today],
         tables: ['readingSessions'],
-        queryFn: (database) => getReadingSummaries(database, today),
+        queryFn: (database) => getReadingSummaries(database, today, getWeekOptions()),
     });
 }

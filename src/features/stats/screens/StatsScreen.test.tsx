@@ -16,6 +16,7 @@ it('shows an empty state for reading time, highlights and grades', async () => {
 });
 
 it('includes earlier weeks after switching to Month', async () => {
+    jest.setSystemTime(new Date(2027, 2, 18));
     const store = await createTestStore();
     const startedAt = subDays(new Date(), 10).toISOString();
     const fields = { itemId: await createItem(store), startedAt, seconds: 228 * 60 };
