@@ -1,3 +1,5 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
 export interface ByteRange {
     offset: number;
     length: number;
@@ -15,6 +17,8 @@ export interface FileStorage {
     downloadFile(url: string, path: string, headers?: Record<string, string>): Promise<void>;
     /** Copies the file at `sourceUri`, as returned by the document picker, to `path`. */
     copyFile(sourceUri: string, path: string): Promise<void>;
+    /** Returns the file at `path` in the form in which the document picker returns one. */
+    openFile(path: string): Promise<Pick<DocumentPickerAsset, 'uri' | 'file'>>;
     /** Deletes `path` and everything below it, if it exists. */
     deleteDirectory(path: string): Promise<void>;
 }

@@ -20,6 +20,7 @@ export function createFakeFileStorage(files = new Map<string, Buffer>()): FileSt
             files.set(path, Buffer.from(await response.arrayBuffer()));
         },
         copyFile: async (sourceUri, path) => void files.set(path, getFile(sourceUri)),
+        openFile: async (path) => ({ uri: path }),
         async deleteDirectory(directoryPath) {
             for (const path of files.keys()) {
                 if (path.startsWith(`${directoryPath}/`)) files.delete(path);

@@ -24,8 +24,6 @@ class Chapter:
 class ReadableContent:
     html: str = ""
     """Untrusted markup; `store_content` sanitizes it."""
-    later_html_sections: list[str] = field(default_factory=list)
-    """What follows `html` in a very long document. Each is parsed alone, which bounds memory."""
     base_url: str | None = None
     """Resolves relative URLs in `html` and `cover_url`. Defaults to the item's `source_url`."""
     file_text: str = ""

@@ -92,13 +92,10 @@ def select_missing_metadata(item: Item, *, title: str, author: str) -> dict[str,
 def _build_html_and_text(
     content: ReadableContent, base_url: str | None, images: ImageCollector
 ) -> tuple[str, str]:
-    sections = [
-        sanitize_html(section, base_url, images.register_image)
-        for section in (content.html, *content.later_html_sections)
-    ]
+    html = sanitize_html(content.html, base_url, images.register_image)
     paragraphs = [
-        *map(convert_html_to_text, sections),
+        convert_html_to_text(html),
         remove_invalid_characters(content.file_text),
         *(cue.text for cue in content.transcript),
     ]
-    return "\n".join(sections), "\n\n".join(filter(None, paragraphs))
+    return html, "\n\n".join(filter(None, paragraphs))

@@ -23,5 +23,9 @@ class EncryptedFileError(InvalidInputError):
     code = "encrypted_file"
 
 
+class MarkdownTooLargeError(TooLargeError):
+    code = "markdown_too_large"
+
+
 class UnsupportedFileError(InvalidInputError):
     code = "unsupported_file"

@@ -11,7 +11,7 @@ from margent.content.text import normalize_line
 from margent.core.errors import TooLargeError
 from margent.core.file_storage import MAX_UPLOAD_BYTES
 from margent.files.epub import read_epub_metadata
-from margent.files.errors import EmptyFileError, UnsupportedFileError
+from margent.files.errors import EmptyFileError, MarkdownTooLargeError, UnsupportedFileError
 from margent.files.markdown import read_markdown
 from margent.files.pdf import read_pdf_metadata
 from margent.library.models import FileFormat, ItemType
@@ -24,6 +24,8 @@ FORMATS_BY_SUFFIX: dict[str, FileFormat] = {
     ".markdown": "markdown",
     ".txt": "markdown",
 }
+# The reader lays out a Markdown file as one page, and parsing takes 50 times its size in memory.
+MAX_MARKDOWN_BYTES = 5 * 1024**2
 # A longer Markdown file is converted by a worker, and has status "fetching" until then.
 MAX_INLINE_MARKDOWN_BYTES = 256 * 1024
 CHUNK_BYTES = 1024**2
@@ -70,6 +72,8 @@ def validate_file(stream: IO[bytes], file_name: str) -> ValidatedFile:
     file_format = _detect_format(stream, name)
     stream.seek(0)
     if file_format == "markdown":
+        if size > MAX_MARKDOWN_BYTES:
+            raise MarkdownTooLargeError(f"Markdown exceeds {MAX_MARKDOWN_BYTES // 1024**2} MB")
         content = read_markdown(stream) if size <= MAX_INLINE_MARKDOWN_BYTES else None
     else:
         content = read_epub_metadata(stream) if file_format == "epub" else read_pdf_metadata(stream)

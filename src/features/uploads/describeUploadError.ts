@@ -9,6 +9,7 @@ const REFUSAL_CODES = [
     'drm_protected',
     'empty_file',
     'encrypted_file',
+    'markdown_too_large',
     'unsupported_file',
 ] as const;
 

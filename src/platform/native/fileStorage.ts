@@ -23,6 +23,7 @@ export const fileStorage: FileStorage = {
         await partialFile.move(getFile(path), { overwrite: true });
     },
     copyFile: (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
+    openFile: async (path) => ({ uri: getFile(path).uri }),
     async deleteDirectory(path) {
         const directory = new Directory(Paths.document, path);
         if (directory.exists) directory.delete();

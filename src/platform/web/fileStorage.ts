@@ -11,6 +11,10 @@ export const fileStorage: FileStorage = {
     writeFile: (path, content) => storeResponse(path, new Response(content)),
     downloadFile: async (url, path, headers) => storeResponse(path, await fetch(url, { headers })),
     copyFile: async (sourceUri, path) => storeResponse(path, await fetch(sourceUri)),
+    async openFile(path) {
+        const file = new File([await getBlob(path)], path);
+        return { uri: URL.createObjectURL(file), file };
+    },
     async deleteDirectory(path) {
         const cacheNames = (await caches.keys()).filter((name) => name.startsWith(`${path}/`));
         await Promise.all(cacheNames.map((name) => caches.delete(name)));

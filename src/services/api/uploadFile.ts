@@ -8,7 +8,7 @@ export const MAX_UPLOAD_BYTES = 100 * 1024 ** 2;
 
 interface Upload {
     path: keyof paths;
-    asset: DocumentPickerAsset;
+    asset: Omit<DocumentPickerAsset, 'lastModified'>;
     fields?: Record<string, string>;
     /** Receives the fraction of the bytes that were sent, from 0 to 1. */
     onProgress?: (fraction: number) => void;
@@ -16,12 +16,15 @@ interface Upload {
     signal?: AbortSignal;
 }
 
+export function findUploadSizeError(size: number): ApiError | null {
+    if (size <= MAX_UPLOAD_BYTES) return null;
+    return new ApiError(413, 'too_large', `File size ${size} exceeds ${MAX_UPLOAD_BYTES} bytes`);
+}
+
 /** Posts `asset` as the multipart field `file`. Unlike fetch, XMLHttpRequest reports progress. */
 export async function uploadFile<Body>(connection: ApiConnection, upload: Upload): Promise<Body> {
-    const { size = 0 } = upload.asset;
-    if (size > MAX_UPLOAD_BYTES) {
-        throw new ApiError(413, 'too_large', `File size ${size} exceeds ${MAX_UPLOAD_BYTES} bytes`);
-    }
+    const sizeError = findUploadSizeError(upload.asset.size ?? 0);
+    if (sizeError) throw sizeError;
 
     const url = connection.apiUrl + upload.path;
     const request = new XMLHttpRequest();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListRow } from '@/components/ListRow';
+import { useUploadQueue } from '@/features/uploads/hooks/useUploadQueue';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useUser } from '@/hooks/useUser';
 
@@ -13,9 +14,10 @@ export const SignOutRow: FC = () => {
     const { t } = useTranslation();
     const { email } = useUser();
     const { unsentCount, rejectedCount } = useSyncStatus();
+    const { uploads } = useUploadQueue();
     const signOut = useSignOut();
     const [isConfirming, setIsConfirming] = useState(false);
-    const changeCount = unsentCount + rejectedCount;
+    const changeCount = unsentCount + rejectedCount + uploads.length;
     const syncState = changeCount > 0 ? 'unsynced' : 'synced';
 
     return (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FC } from 'react';
 
+import { enqueueTestUpload } from '@/features/uploads/testing/enqueueTestUpload';
 import type { RecordStore } from '@/services/sync/recordStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { mockApi } from '@tests/mockApi';
@@ -35,6 +36,15 @@ describe('SignOutRow', () => {
     it('keeps the data when a change is unsynced', async () => {
         const store = await createTestStore();
         await createItem(store);
+
+        const device = await confirmAction(SignOutRow, 'Sign out anyway', store);
+
+        expect(device).toEqual({ isSignedIn: false, hasData: true });
+    });
+
+    it('keeps the data when a file waits to be uploaded', async () => {
+        const store = await createTestStore();
+        await enqueueTestUpload(store);
 
         const device = await confirmAction(SignOutRow, 'Sign out anyway', store);
 

@@ -27,8 +27,8 @@ export const LibraryScreen: FC = () => {
     const hasCompletedFirstSync = useHasCompletedFirstSync();
     const runIfEntitled = useEntitlementGuard();
     const saveLink = useSaveLink();
-    const { assets, pickFiles, removeAsset } = useUploadQueue();
-    const [uploadingAsset] = assets;
+    const { uploads, pickFiles, removeUpload } = useUploadQueue();
+    const [currentUpload] = uploads;
 
     const handleAdd = (): void => runIfEntitled(() => setIsAddSheetOpen(true));
     const handleSaveLink = (url: string): void => {
@@ -47,13 +47,13 @@ export const LibraryScreen: FC = () => {
                 title={t('common.tabs.Library')}
                 trailing={<StreakBadge />}
             />
-            {uploadingAsset && (
+            {currentUpload && (
                 <Box paddingHorizontal="xl" paddingBottom="s">
                     <UploadBanner
-                        key={uploadingAsset.uri}
-                        asset={uploadingAsset}
-                        waitingCount={assets.length - 1}
-                        onFinish={() => removeAsset(uploadingAsset)}
+                        key={currentUpload.directory}
+                        upload={currentUpload}
+                        waitingCount={uploads.length - 1}
+                        onFinish={() => removeUpload(currentUpload)}
                     />
                 </Box>
             )}

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MAX_UPLOAD_BYTES } from '@/services/api/uploadFile';
+import { setNetworkType } from '@tests/fakes/network';
 import { captureUploads } from '@tests/fakes/xmlHttpRequest';
 import { advanceTime, renderScreen } from '@tests/renderScreen';
 
 import { UploadBanner } from './UploadBanner';
+import { MAX_MARKDOWN_BYTES } from '../sizeLimits';
 
 let requests: ReturnType<typeof captureUploads>;
 
@@ -12,9 +14,11 @@ beforeEach(() => {
     requests = captureUploads();
 });
 
-function renderUpload(size = 1000) {
-    const asset = { uri: 'file:///walden.epub', name: 'Walden.epub', size, lastModified: 0 };
-    return renderScreen(() => <UploadBanner asset={asset} waitingCount={0} onFinish={jest.fn()} />);
+function renderUpload(size = 1000, name = 'Walden.epub') {
+    const upload = { name, size, directory: 'uploads/walden' };
+    return renderScreen(() => (
+        <UploadBanner upload={upload} waitingCount={0} onFinish={jest.fn()} />
+    ));
 }
 
 async function respondWithError(status: number, code: string) {
@@ -34,6 +38,13 @@ it('refuses a file over 100 MB without sending it', async () => {
     await renderUpload(MAX_UPLOAD_BYTES + 1);
 
     expect(await screen.findByText(/The limit is 100 MB/)).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+});
+
+it('refuses Markdown over 5 MB without sending it', async () => {
+    await renderUpload(MAX_MARKDOWN_BYTES + 1, 'Journal.md');
+
+    expect(await screen.findByText(/limit of 5 MB/)).toBeOnTheScreen();
     expect(requests).toEqual([]);
 });
 
@@ -66,6 +77,16 @@ it('sends the file again after a server error', async () => {
 
     await respondWithError(503, 'unavailable');
     await advanceTime(1000);
+
+    expect(requests).toHaveLength(2);
+});
+
+it('sends the file again on reconnecting', async () => {
+    setNetworkType('NONE');
+    await renderUpload();
+
+    act(() => setNetworkType('WIFI'));
+    await advanceTime(100);
 
     expect(requests).toHaveLength(2);
 });

@@ -1,4 +1,3 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
 import Check from 'lucide-react-native/icons/check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -21,23 +20,24 @@ import { truncateText } from '@/utils/truncateText';
 
 import { describeUploadError } from '../describeUploadError';
 import { useFileUpload } from '../hooks/useFileUpload';
+import type { QueuedUpload } from '../uploadQueue';
 
 const MAX_NAME_LENGTH = 60;
 // The statuses with which the same file would be refused again.
 const REFUSAL_STATUSES = [413, 422];
 
 interface UploadBannerProps {
-    asset: DocumentPickerAsset;
-    /** The number of files that are queued behind `asset`. */
+    upload: QueuedUpload;
+    /** The number of files that are queued behind `upload`. */
     waitingCount: number;
     /** Called when the upload has succeeded, or the user has cancelled or dismissed it. */
     onFinish: () => void;
 }
 
-/** Uploads `asset` and shows its progress or why it failed. */
-export const UploadBanner: FC<UploadBannerProps> = ({ asset, waitingCount, onFinish }) => {
+/** Sends `upload` and shows its progress or why it failed. */
+export const UploadBanner: FC<UploadBannerProps> = ({ upload, waitingCount, onFinish }) => {
     const { t } = useTranslation();
-    const { sentFraction, item, error, retryUpload } = useFileUpload(asset);
+    const { sentFraction, item, error, retryUpload } = useFileUpload(upload);
 
     const handleSuccess = useEffectEvent((title: string) => {
         showToast({ message: t('uploads.added', { title }), icon: Check });
@@ -53,7 +53,9 @@ export const UploadBanner: FC<UploadBannerProps> = ({ asset, waitingCount, onFin
             <InlineBanner
                 tone="error"
                 icon={FileX}
-                title={t('uploads.failed', { fileName: truncateText(asset.name, MAX_NAME_LENGTH) })}
+                title={t('uploads.failed', {
+                    fileName: truncateText(upload.name, MAX_NAME_LENGTH),
+                })}
                 detail={describeUploadError(error)}
                 trailing={
                     <Row>
@@ -80,7 +82,7 @@ export const UploadBanner: FC<UploadBannerProps> = ({ asset, waitingCount, onFin
             <IconTile icon={FileUp} size={40} backgroundColor="highlightBlue" />
             <Box flex={1} gap="xs">
                 <Text variant="labelMedium" numberOfLines={1}>
-                    {asset.name}
+                    {upload.name}
                 </Text>
                 <ProgressLine fraction={sentFraction} />
                 <Text variant="labelSmall" color="onSurfaceMuted">

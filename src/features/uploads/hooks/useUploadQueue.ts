@@ -1,25 +1,37 @@
-import { useMutation } from '@tanstack/react-query';
-import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
-import { useState } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { useServices } from '@/hooks/useServices';
+import { useAdapters } from '@/platform/AdaptersContext';
+
+import { dequeueUpload, enqueueUpload, listQueuedUploads, type QueuedUpload } from '../uploadQueue';
 
 export interface UploadQueue {
     /** The first one is being uploaded. */
-    assets: DocumentPickerAsset[];
+    uploads: QueuedUpload[];
     pickFiles: () => void;
-    removeAsset: (asset: DocumentPickerAsset) => void;
+    removeUpload: (upload: QueuedUpload) => void;
 }
 
 export function useUploadQueue(): UploadQueue {
-    const [assets, setAssets] = useState<DocumentPickerAsset[]>([]);
-    const { mutate: pickFiles } = useMutation({
-        // There is no type filter, because file providers often report ePub and Markdown as binary.
-        mutationFn: () => getDocumentAsync({ multiple: true, base64: false }),
-        onSuccess: (result) => setAssets((queued) => [...queued, ...(result.assets ?? [])]),
-        meta: { shouldShowErrorToast: true },
+    const { fileStorage } = useAdapters();
+    const userId = useServices().initialUser.id;
+    const { data: uploads = [], refetch } = useQuery({
+        queryKey: ['uploadQueue', userId],
+        queryFn: () => listQueuedUploads(userId),
     });
-    return {
-        assets,
-        pickFiles,
-        removeAsset: (asset) => setAssets((queued) => queued.filter((other) => other !== asset)),
-    };
+    const mutationOptions = { onSettled: () => refetch(), meta: { shouldShowErrorToast: true } };
+    const { mutate: pickFiles } = useMutation({
+        ...mutationOptions,
+        async mutationFn() {
+            // There is no type filter, because providers often report ePub and Markdown as binary.
+            const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+            for (const asset of assets ?? []) await enqueueUpload(fileStorage, userId, asset);
+        },
+    });
+    const { mutate: removeUpload } = useMutation({
+        ...mutationOptions,
+        mutationFn: (upload: QueuedUpload) => dequeueUpload(fileStorage, userId, upload),
+    });
+    return { uploads, pickFiles, removeUpload };
 }
