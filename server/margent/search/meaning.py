@@ -4,15 +4,11 @@ from sqlalchemy import select
 
 from margent.core.database import db
 from margent.search.embedder import get_embedder
+from margent.search.embedding_matrix import load_embedding_matrix
 from margent.search.keyword import count_contained_terms
 from margent.search.models import Passage
 from margent.search.ranking import MeaningQuery
-from margent.search.vector_store import (
-    PassageScope,
-    decode_embeddings,
-    load_embedding_matrix,
-    load_passages,
-)
+from margent.search.vector_store import PassageScope, decode_embeddings, load_passages
 
 CANDIDATE_COUNT = 100
 

@@ -20,8 +20,8 @@ from margent.search.vector_store import PassageScope
 
 def search_library(user: User, query: SearchQuery) -> SearchResponse:
     is_index_complete = index_recent_changes(user)
-    highlight_scope = PassageScope(user.id, ["highlight", "note"])
-    item_scope = PassageScope(user.id, ["heading", "annotation", "content"])
+    highlight_scope = PassageScope(user.id, ("highlight", "note"))
+    item_scope = PassageScope(user.id, ("heading", "annotation", "content"))
     if query.mode == "meaning":
         require_entitlement(user)
         highlight_passages = find_similar_passages(highlight_scope, query.query)

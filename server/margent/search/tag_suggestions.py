@@ -55,7 +55,7 @@ def _embed_tags(user_id: UUID, tags: list[Tag], excluded_text: str) -> FloatArra
     examples = db.session.execute(
         select(Highlight.tag_ids, Passage.embedding)
         .join_from(Passage, Highlight)
-        .where(PassageScope(user_id, ["highlight"]).build_condition())
+        .where(PassageScope(user_id, ("highlight",)).build_condition())
         .where(func.cardinality(Highlight.tag_ids) > 0, Highlight.text != excluded_text)
         .order_by(Passage.id.desc())
         .limit(MAX_EXAMPLE_COUNT)

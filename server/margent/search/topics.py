@@ -82,13 +82,13 @@ def _load_members(user_id: UUID) -> list[Member]:
     position = func.row_number().over(partition_by=Passage.item_id, order_by=Passage.id)
     content = (
         select(Passage.id, position.label("position"))
-        .where(PassageScope(user_id, ["content"]).build_condition())
+        .where(PassageScope(user_id, ("content",)).build_condition())
         .subquery()
     )
     is_opening = Passage.id.in_(
         select(content.c.id).where(content.c.position <= PASSAGE_COUNT_PER_ITEM)
     )
-    is_highlight = PassageScope(user_id, ["highlight"]).build_condition()
+    is_highlight = PassageScope(user_id, ("highlight",)).build_condition()
     rows = [
         *db.session.execute(passages.where(is_highlight).limit(MAX_HIGHLIGHT_PASSAGE_COUNT)),
         *db.session.execute(passages.where(is_opening).limit(MAX_CONTENT_PASSAGE_COUNT)),

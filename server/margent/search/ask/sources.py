@@ -9,12 +9,13 @@ from sqlalchemy import select
 from margent.core.database import db
 from margent.library.models import Item
 from margent.search.embedder import get_embedder, normalize_vectors
+from margent.search.embedding_matrix import load_embedding_matrix
 from margent.search.meaning import find_similar_passages
 from margent.search.models import Passage
 from margent.search.schemas import Citation
 from margent.search.service import load_items
 from margent.search.text import split_words
-from margent.search.vector_store import PassageScope, load_embedding_matrix, load_passages
+from margent.search.vector_store import PassageScope, load_passages
 
 MAX_SOURCE_COUNT = 8
 # Shorter content is usually a heading or a caption.
@@ -44,11 +45,11 @@ def retrieve_sources(user_id: UUID, question: str, item_id: UUID | None) -> Retr
     """Search `item_id`, or else the items of an author whom `question` names, or else all items."""
     all_words = split_words(FRAMING_PHRASE.sub("", question))
     words = [word for word in all_words if word not in FRAMING_WORDS]
-    scope = PassageScope(user_id, ["highlight", "content"], [item_id] if item_id else None)
+    scope = PassageScope(user_id, ("highlight", "content"), (item_id,) if item_id else None)
     if author_item_ids := _find_author_items(user_id, question, item_id):
         author_words = {word for author in author_item_ids.values() for word in author}
         subject = " ".join(word for word in words if word not in author_words)
-        retrieval = _retrieve_in_scope(replace(scope, item_ids=list(author_item_ids)), subject)
+        retrieval = _retrieve_in_scope(replace(scope, item_ids=tuple(author_item_ids)), subject)
         if retrieval.sources:
             return retrieval
     return _retrieve_in_scope(scope, " ".join(words))
