@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, func, literal, or_, select
+from sqlalchemy import ColumnElement, Integer, any_, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from margent.core.database import db
@@ -27,12 +27,21 @@ def find_keyword_passages(
     match_count = count_contained_terms([*terms, *whole_words, " ".join(terms)])
     score = match_count * (1 + (Passage.kind == "heading").cast(Integer))
     term_conditions = _build_term_conditions(model, scope.user_id, terms)
+    # The longest term is usually the rarest, so only the records that have it are scored.
+    candidate_ids = (
+        select(record_id)
+        .join_from(Passage, model, model.id == record_id)
+        .where(scope.build_condition(), term_conditions[max(terms, key=len)])
+        .correlate(None)
+        .scalar_subquery()
+    )
     statement = (
         select(func.array_agg(aggregate_order_by(Passage.id, score.desc(), Passage.id))[1])
         .join_from(Passage, model, model.id == record_id)
-        .where(scope.build_condition(), or_(*term_conditions))
+        .where(record_id == any_(func.array(candidate_ids)))
+        .where(scope.build_condition(), or_(*term_conditions.values()))
         .group_by(record_id)
-        .having(*map(func.bool_or, term_conditions))
+        .having(*map(func.bool_or, term_conditions.values()))
         .order_by(func.max(score).desc(), func.sum(score).desc(), func.max(Passage.id).desc())
         .limit(MAX_RESULT_COUNT)
     )
@@ -53,17 +62,17 @@ def _parse_terms(query_text: str) -> list[str]:
 
 def _build_term_conditions(
     model: type[Highlight | Item], user_id: UUID, terms: list[str]
-) -> list[ColumnElement[bool]]:
+) -> dict[str, ColumnElement[bool]]:
     """A term may be in the passage, in the title or author of its item, or in a tag's name."""
     tags = db.session.scalars(select(Tag).filter_by(user_id=user_id, deleted_at=None)).all()
-    conditions = []
+    conditions = {}
     for term in terms:
         tag_ids = [tag.id for tag in tags if term in normalize_text(tag.name)]
         heading_item_ids = select(Passage.item_id).where(
             Passage.user_id == user_id, Passage.kind == "heading", _contains_term(term)
         )
         is_in_heading = Passage.item_id.in_(heading_item_ids.correlate(None))
-        conditions.append(_contains_term(term) | is_in_heading | model.tag_ids.overlap(tag_ids))
+        conditions[term] = _contains_term(term) | is_in_heading | model.tag_ids.overlap(tag_ids)
     return conditions
 
 
