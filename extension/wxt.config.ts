@@ -58,7 +58,7 @@ export default defineConfig({
                 ...(browser === 'chrome' && { use_dynamic_url: true }),
             },
         ],
-        // Firefox's default policy upgrades requests to HTTPS, which a local server does not speak.
+        // Firefox's default policy upgrades requests to HTTPS, which a local server does not support.
         content_security_policy: { extension_pages: "script-src 'self'; object-src 'self'" },
         ...(browser === 'chrome' && { minimum_chrome_version: '140' }),
         ...(browser === 'firefox' && {

@@ -1,6 +1,6 @@
 /** Builds pages with the structure of Amazon's Kindle notebook. */
 
-export interface NotebookRow {
+interface NotebookRow {
     text?: string;
     note?: string;
     color?: string;

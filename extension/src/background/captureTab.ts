@@ -2,7 +2,7 @@ import { browser } from 'wxt/browser';
 
 import type { Capture } from '../queue/changes';
 
-/** Returns `fields` with the content that the tab `tabId` shows. */
+/** Returns `fields` with the content of the tab `tabId`. */
 export async function captureTab(tabId: number, fields: Capture): Promise<Capture> {
     try {
         const [injection] = await browser.scripting.executeScript({

@@ -17,15 +17,15 @@ const X_SCRIPTS: ContentScript[] = [
 
 const registrationMutex = new Mutex();
 
-/** Registers each content script for exactly the sites on which its feature is on and permitted. */
+/** Registers each content script for the sites on which its feature is enabled and permitted. */
 export function updateContentScripts(): Promise<void> {
     return registrationMutex.runExclusive(async () => {
         const settings = (await connectionItem.getValue())
             ? await getEffectiveSettings()
             : DEFAULT_SETTINGS;
         for (const script of X_SCRIPTS)
-            await setMatches(script, settings.isXEnabled ? [X_PATTERN] : []);
-        const hasChanged = await setMatches(HIGHLIGHTER_SCRIPT, settings.highlightPatterns);
+            await updateRegistration(script, settings.isXEnabled ? [X_PATTERN] : []);
+        const hasChanged = await updateRegistration(HIGHLIGHTER_SCRIPT, settings.highlightPatterns);
         if (hasChanged) await updateOpenTabs(settings.highlightPatterns);
     });
 }
@@ -38,11 +38,12 @@ export async function injectHighlighter(tabId: number): Promise<void> {
 }
 
 /** Returns whether the registration of `script` changed. */
-async function setMatches(script: ContentScript, matches: string[]): Promise<boolean> {
+async function updateRegistration(script: ContentScript, matches: string[]): Promise<boolean> {
     const filter = { ids: [script.id] };
-    const [registered] = await browser.scripting.getRegisteredContentScripts(filter);
-    if ((registered?.matches ?? []).toSorted().join() === matches.toSorted().join()) return false;
-    if (registered) await browser.scripting.unregisterContentScripts(filter);
+    const [registeredScript] = await browser.scripting.getRegisteredContentScripts(filter);
+    if ((registeredScript?.matches ?? []).toSorted().join() === matches.toSorted().join())
+        return false;
+    if (registeredScript) await browser.scripting.unregisterContentScripts(filter);
     if (matches.length > 0)
         await browser.scripting.registerContentScripts([{ ...script, matches }]);
     return true;
@@ -52,7 +53,7 @@ async function updateOpenTabs(patterns: string[]): Promise<void> {
     const matchingTabs = patterns.length > 0 ? await browser.tabs.query({ url: patterns }) : [];
     const matchingIds = new Set(matchingTabs.map(({ id }) => id));
     const tabIds = (await browser.tabs.query({})).flatMap(({ id }) => id ?? []);
-    // Not awaited: a frozen tab answers only when it is shown, and a protected one rejects.
+    // Not awaited: a frozen tab responds only when it becomes active, and a protected one rejects.
     void Promise.allSettled(
         tabIds.map((id) =>
             matchingIds.has(id)

@@ -1,24 +1,21 @@
 import { Mutex } from 'async-mutex';
 
 import { captureTab } from './captureTab';
-import { fetchHighlights, getCachedHighlights, setCachedHighlights } from '../pages/savedPages';
-import {
-    applyChange,
-    type HighlightChange,
-    type PageHighlight,
-    type SendResult,
-} from '../queue/changes';
+import { fetchHighlights } from '../pages/libraryClient';
+import { getCachedHighlights, setCachedHighlights } from '../pages/pageCache';
+import { applyChange, type HighlightChange, type PageHighlight } from '../queue/changes';
+import type { SendResult } from '../queue/entries';
 import { cacheMutex, flushChange } from '../queue/queue';
 import { addChange, listHighlightChanges } from '../queue/queueStorage';
 import { getApiClient } from '../services/connection';
 import { updateSettings } from '../services/storage';
 
-// Capturing a page takes time, during which an edit must not overtake the highlight's creation.
+// `captureTab` is slow, and an edit made meanwhile must be queued after the highlight's creation.
 const orderMutex = new Mutex();
 
 /** Returns the cached highlights of `url` with its unsent changes, or null for an unknown page. */
 export async function listHighlights(url: string): Promise<PageHighlight[] | null> {
-    // A change that is sent between these two reads is then in both, not in neither.
+    // A change that is sent between these two reads is then in both results, instead of neither.
     const changes = await listHighlightChanges(url);
     const highlights = await getCachedHighlights(url);
     return changes.length > 0 ? changes.reduce(applyChange, highlights ?? []) : highlights;

@@ -1,8 +1,9 @@
 import { browser } from 'wxt/browser';
 
+import { importBookmarks } from './bookmarks';
 import { captureTab } from './captureTab';
 import { changeHighlight, listHighlights, refreshHighlights } from './highlights';
-import { getObservedThread, importBookmarks, storeConversation } from './posts';
+import { getObservedThread, storeConversation } from './observedPosts';
 import { refreshAccount } from './tasks';
 import { kindleMutex, syncKindle } from '../kindle/syncScheduler';
 import { cacheMutex, discardRejectedChanges, retryChanges, submitChange } from '../queue/queue';
@@ -26,7 +27,7 @@ export function registerMessageHandlers(): void {
     onMessage('retryChanges', async () => {
         await Promise.all([refreshProfile(), retryChanges(['lapsed', 'rejected'])]);
     });
-    // A sync can outlast the message channel, so pages follow its progress in storage.
+    // The message channel can close before a sync ends, so pages read its progress from storage.
     onMessage('syncKindle', () => void syncKindle('user'));
 
     onMessage('saveTab', async ({ data, sender }) => {
@@ -38,7 +39,7 @@ export function registerMessageHandlers(): void {
     });
     onMessage('connectAccount', async ({ data, sender }) => {
         assertExtensionPage(sender.url);
-        const error = await runWhenIdle(() => connectAccount(data));
+        const error = await runExclusively(() => connectAccount(data));
         if (!error) void refreshAccount();
         return error;
     });
@@ -47,13 +48,13 @@ export function registerMessageHandlers(): void {
         // Removing the connection first makes running tasks stop at their next request.
         await connectionItem.removeValue();
         await changeSettings(DEFAULT_SETTINGS);
-        await runWhenIdle(() =>
+        await runExclusively(() =>
             Promise.all([browser.storage.local.clear(), browser.storage.session.clear()]),
         );
     });
 }
 
-function runWhenIdle<Result>(task: () => Promise<Result>): Promise<Result> {
+function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
     return kindleMutex.runExclusive(() => cacheMutex.runExclusive(task));
 }
 

@@ -1,7 +1,7 @@
 import { browser } from 'wxt/browser';
 
 import { KINDLE_ALARM, syncKindle } from '../kindle/syncScheduler';
-import { updatePageIndex } from '../pages/savedPages';
+import { updatePageIndex } from '../pages/pageCache';
 import { cacheMutex, flushQueue, QUEUE_ALARM, retryChanges } from '../queue/queue';
 import { getApiClient, refreshProfile } from '../services/connection';
 import { connectionItem } from '../services/storage';
@@ -23,7 +23,7 @@ export async function handleAlarm(name: string): Promise<void> {
     if (name === REFRESH_ALARM) await Promise.all([refreshAccount(), syncKindle('schedule')]);
 }
 
-/** Sends the changes that waited for a token or subscription, and indexes newly saved pages. */
+/** Retries the changes that lacked a token or subscription, and indexes newly saved pages. */
 export async function refreshAccount(): Promise<void> {
     await refreshProfile();
     const connection = await connectionItem.getValue();

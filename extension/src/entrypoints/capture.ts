@@ -8,7 +8,7 @@ import { readThread } from '../x/readThread';
 import { readVideo } from '../youtube/readVideo';
 
 const MAX_HTML_BYTES = 20 * 1024 ** 2;
-// Scripts and form fields can hold session secrets. JSON-LD stays, since it names the author.
+// Scripts and form fields can hold session secrets. JSON-LD is kept for its metadata.
 const OMITTED_SELECTOR =
     'script:not([type="application/ld+json"]), style, input, textarea, margent-overlay';
 

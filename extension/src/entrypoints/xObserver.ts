@@ -1,4 +1,4 @@
-/** Runs in the page's own world on X, to read the responses that X loads. It sends no request. */
+/** Runs in the page's main world on X, to read the responses that X loads. It sends no request. */
 import { defineUnlistedScript } from 'wxt/utils/define-unlisted-script';
 
 import { findResponseEventName } from '../x/responseEvents';

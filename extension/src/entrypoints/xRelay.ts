@@ -1,4 +1,4 @@
-/** Passes the posts that xObserver saw to the background, which the page's world cannot reach. */
+/** Relays the posts from xObserver to the background, because the main world has no messaging. */
 import { defineUnlistedScript } from 'wxt/utils/define-unlisted-script';
 
 import { sendMessage } from '../services/messaging';

@@ -27,10 +27,10 @@ export function createHighlight(
     range: Range,
     color: HighlightColor,
 ): PageHighlight | null {
-    const index = createTextIndex(document.body);
-    const span = convertRangeToSpan(index, range);
+    const textIndex = createTextIndex(document.body);
+    const span = convertRangeToSpan(textIndex, range);
     if (!span) return null;
-    const anchor = createAnchor(index.text, span);
+    const anchor = createAnchor(textIndex.text, span);
     const text = formatQuote(anchor.quote);
     if ([...text].length > maxLengths.highlightText) {
         showToast(strings.tooLong, { isWarning: true });
@@ -55,7 +55,7 @@ export function openSelectionMenu(store: HighlightStore, range: Range): void {
         range,
         selectedColor: store.getLastColor(),
         onColorSelect: (color) => createHighlight(store, range, color),
-        onNote() {
+        onEditNote() {
             const highlight = createHighlight(store, range, store.getLastColor());
             if (highlight) editNote(store, { highlight, range });
         },
@@ -73,7 +73,7 @@ export function openHighlightMenu(
         hasNote: highlight.note !== '',
         onColorSelect: (color) =>
             store.submitChange({ ...target, type: 'updateHighlight', fields: { color } }),
-        onNote: () => editNote(store, { highlight, range }),
+        onEditNote: () => editNote(store, { highlight, range }),
         onRemove() {
             void store.submitChange({ ...target, type: 'deleteHighlight' });
             showToast(strings.removed, {
@@ -83,9 +83,9 @@ export function openHighlightMenu(
     });
 }
 
-function editNote(store: HighlightStore, painted: PaintedHighlight): void {
-    const target = { url: location.href, highlight: painted.highlight };
-    showNoteEditor(painted, (note) =>
+function editNote(store: HighlightStore, paintedHighlight: PaintedHighlight): void {
+    const target = { url: location.href, highlight: paintedHighlight.highlight };
+    showNoteEditor(paintedHighlight, (note) =>
         store.submitChange({ ...target, type: 'updateHighlight', fields: { note } }),
     );
 }

@@ -9,7 +9,7 @@ export interface HighlightStore {
     getLastColor(): HighlightColor;
     /** Loads the highlights of the current URL from the cache, and then from the server. */
     loadHighlights(): Promise<void>;
-    /** Applies `change` at once, and passes it to the background's queue. */
+    /** Applies `change` optimistically, and passes it to the background's queue. */
     submitChange(change: HighlightChange): Promise<void>;
 }
 
@@ -37,8 +37,8 @@ export function createHighlightStore(
             lastColor = state.lastColor;
             setHighlights(state.highlights);
             if (!state.highlights) return;
-            void sendMessage('refreshHighlights', url).then((freshHighlights) => {
-                if (loadVersion === version) setHighlights(freshHighlights);
+            void sendMessage('refreshHighlights', url).then((serverHighlights) => {
+                if (loadVersion === version) setHighlights(serverHighlights);
             });
         },
 
@@ -51,7 +51,7 @@ export function createHighlightStore(
                 const result = await sendMessage('changeHighlight', change);
                 const isFirstHighlight =
                     change.type === 'createHighlight' && previousHighlights.length === 0;
-                // The toast of a deletion offers Undo, and must stay.
+                // The toast of a deletion offers Undo, so no warning may replace it.
                 const hasWarning = result !== 'sent' && change.type !== 'deleteHighlight';
                 if (isFirstHighlight || hasWarning) showResult(result);
             } catch {

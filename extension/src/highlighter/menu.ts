@@ -6,12 +6,13 @@ import {
     Trash2,
 } from 'lucide';
 
-import { getMenuPlacement, MENU_HEIGHT, type MenuPlacement } from '@/features/reader/menuPlacement';
+import { MENU_HEIGHT } from '@/features/reader/menuPlacement';
 import type { HighlightColor } from '@/services/api/types';
 import { HIGHLIGHT_COLORS } from '@/theme/highlightColors';
 import { createButton, createElement } from '@reader/page/dom';
 
 import { showInOverlay } from './overlay';
+import { getRangePlacement } from './rangePlacement';
 import { highlighter as strings } from '../i18n/en.json';
 
 interface MenuOptions {
@@ -19,17 +20,17 @@ interface MenuOptions {
     selectedColor: HighlightColor;
     hasNote?: boolean;
     onColorSelect(color: HighlightColor): void;
-    onNote(): void;
-    /** Given for an existing highlight. Remove then replaces Highlight. */
+    onEditNote(): void;
+    /** Set for an existing highlight. The Remove button then replaces the Highlight button. */
     onRemove?(): void;
 }
 
-let openMenu: { element: HTMLElement; range: Range } | undefined;
+let visibleMenu: { element: HTMLElement; range: Range } | undefined;
 
 export function showMenu(options: MenuOptions): void {
     hideMenu();
-    const { range, selectedColor, hasNote, onColorSelect, onNote, onRemove } = options;
-    const noteButton = createMenuButton(MessageSquareText, strings.note, onNote);
+    const { range, selectedColor, hasNote, onColorSelect, onEditNote, onRemove } = options;
+    const noteButton = createMenuButton(MessageSquareText, strings.note, onEditNote);
     if (hasNote) Object.assign(noteButton, { className: 'has-note', ariaLabel: strings.editNote });
     const element = createElement(
         'div',
@@ -47,7 +48,7 @@ export function showMenu(options: MenuOptions): void {
     element.addEventListener('mousedown', (event) => event.preventDefault());
     element.addEventListener('click', hideMenu);
 
-    openMenu = { element, range };
+    visibleMenu = { element, range };
     updatePosition();
     showInOverlay(element);
     window.addEventListener('scroll', updatePosition, { capture: true, passive: true });
@@ -55,22 +56,16 @@ export function showMenu(options: MenuOptions): void {
 }
 
 export function hideMenu(): void {
-    if (!openMenu) return;
-    openMenu.element.remove();
-    openMenu = undefined;
+    if (!visibleMenu) return;
+    visibleMenu.element.remove();
+    visibleMenu = undefined;
     window.removeEventListener('scroll', updatePosition, { capture: true });
     window.removeEventListener('resize', updatePosition);
 }
 
-export function getRangePlacement(range: Range): MenuPlacement {
-    const { top, bottom, left, width } = range.getBoundingClientRect();
-    const area = { width: window.innerWidth, top: 0, bottom: window.innerHeight };
-    return getMenuPlacement({ top, bottom, centerX: left + width / 2 }, area);
-}
-
 function updatePosition(): void {
-    if (!openMenu) return;
-    const { element, range } = openMenu;
+    if (!visibleMenu) return;
+    const { element, range } = visibleMenu;
     const { top, left, width, arrowX, side } = getRangePlacement(range);
     const bounds = range.getBoundingClientRect();
     element.dataset.side = side;

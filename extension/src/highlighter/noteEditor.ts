@@ -2,16 +2,16 @@ import maxLengths from '@/services/api/maxLengths.json';
 import { HIGHLIGHT_COLORS } from '@/theme/highlightColors';
 import { createButton, createElement } from '@reader/page/dom';
 
-import { getRangePlacement } from './menu';
 import { showInOverlay } from './overlay';
 import type { PaintedHighlight } from './painter';
+import { getRangePlacement } from './rangePlacement';
 import { common, highlighter as strings } from '../i18n/en.json';
 
-const EDGE_GAP = 12;
+const MARGIN_PX = 12;
 
 let submitOpenEditor: (() => void) | undefined;
 
-/** Saves and closes the open editor, if any. Only Cancel discards what was typed. */
+/** Saves and closes the open editor, if any. Only Cancel discards the input. */
 export function submitNoteEditor(): void {
     submitOpenEditor?.();
 }
@@ -21,7 +21,7 @@ export function showNoteEditor(
     onSave: (note: string) => void,
 ): void {
     submitNoteEditor();
-    const field = createElement('textarea', {
+    const textarea = createElement('textarea', {
         'aria-label': strings.note,
         placeholder: strings.notePlaceholder,
         maxlength: String(maxLengths.note),
@@ -31,7 +31,7 @@ export function showNoteEditor(
         'div',
         { class: 'note-editor', role: 'dialog', 'aria-label': strings.note },
         createElement('blockquote', { dir: 'auto' }, highlight.text),
-        field,
+        textarea,
         createElement(
             'footer',
             {},
@@ -47,7 +47,7 @@ export function showNoteEditor(
 
     submitOpenEditor = () => {
         closeEditor();
-        const note = field.value.trim();
+        const note = textarea.value.trim();
         if (note !== highlight.note) onSave(note);
     };
     editor.addEventListener('keydown', ({ key, ctrlKey, metaKey, isComposing, isTrusted }) => {
@@ -58,9 +58,9 @@ export function showNoteEditor(
     const { left, width } = getRangePlacement(range);
     editor.style.cssText = `left: ${left}px; width: ${width}px; --swatch: var(--${HIGHLIGHT_COLORS[highlight.color].swatch})`;
     showInOverlay(editor);
-    const maxTop = window.innerHeight - editor.offsetHeight - EDGE_GAP;
-    const top = Math.min(range.getBoundingClientRect().bottom + EDGE_GAP, maxTop);
-    editor.style.top = `${Math.max(EDGE_GAP, top)}px`;
-    field.value = highlight.note;
-    field.focus({ preventScroll: true });
+    const maxTop = window.innerHeight - editor.offsetHeight - MARGIN_PX;
+    const top = Math.min(range.getBoundingClientRect().bottom + MARGIN_PX, maxTop);
+    editor.style.top = `${Math.max(MARGIN_PX, top)}px`;
+    textarea.value = highlight.note;
+    textarea.focus({ preventScroll: true });
 }

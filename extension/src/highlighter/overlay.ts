@@ -11,7 +11,7 @@ const ISOLATED_EVENTS = ['keydown', 'keyup', 'keypress', 'click'];
 
 let host: HTMLElement | undefined;
 
-/** Shows `element` in a shadow root, out of reach of the page's styles, and in the top layer. */
+/** Shows `element` in a shadow root, isolated from the page's styles, and in the top layer. */
 export function showInOverlay(element: HTMLElement): void {
     host ??= createHost();
     // Outside `body`, the overlay is neither indexed as text nor observed by the painter.
@@ -39,11 +39,11 @@ function createHost(): HTMLElement {
     // Typing a note must not trigger the site's keyboard shortcuts.
     for (const type of ISOLATED_EVENTS)
         shadowRoot.addEventListener(type, (event) => event.stopPropagation());
-    shadowRoot.addEventListener('click', ignoreScriptedEvent, { capture: true });
+    shadowRoot.addEventListener('click', blockUntrustedEvent, { capture: true });
     return element;
 }
 
 /** Only the user may press the buttons, not the page's scripts. */
-function ignoreScriptedEvent(event: Event): void {
+function blockUntrustedEvent(event: Event): void {
     if (!event.isTrusted) event.stopPropagation();
 }

@@ -12,7 +12,7 @@ import { createElement } from '@reader/page/dom';
 import type { PageHighlight } from '../queue/changes';
 
 const REPAINT_DELAY_MS = 1000;
-const NOTE_LAYER = 'margent-note';
+const NOTE_HIGHLIGHT_NAME = 'margent-note';
 
 export interface PaintedHighlight {
     highlight: PageHighlight;
@@ -27,7 +27,7 @@ export interface Painter {
 
 export function createPainter(): Painter {
     let currentHighlights: PageHighlight[] = [];
-    let painted: PaintedHighlight[] = [];
+    let paintedHighlights: PaintedHighlight[] = [];
     let styleElement: HTMLStyleElement | undefined;
     let repaintTimer: number | undefined;
 
@@ -44,19 +44,19 @@ export function createPainter(): Painter {
         if (highlights.length === 0 && currentHighlights.length === 0) return;
         window.clearTimeout(repaintTimer);
         currentHighlights = highlights;
-        painted = locateHighlights(highlights);
+        paintedHighlights = locateHighlights(highlights);
 
         styleElement ??= createElement('style', {}, buildHighlightCss());
         if (!styleElement.isConnected) document.head.append(styleElement);
         for (const color of Object.keys(HIGHLIGHT_COLORS)) {
-            setLayer(
+            registerCssHighlight(
                 `margent-${color}`,
-                painted.filter(({ highlight }) => highlight.color === color),
+                paintedHighlights.filter(({ highlight }) => highlight.color === color),
             );
         }
-        setLayer(
-            NOTE_LAYER,
-            painted.filter(({ highlight }) => highlight.note !== ''),
+        registerCssHighlight(
+            NOTE_HIGHLIGHT_NAME,
+            paintedHighlights.filter(({ highlight }) => highlight.note !== ''),
         );
 
         if (highlights.length === 0) observer.disconnect();
@@ -71,7 +71,7 @@ export function createPainter(): Painter {
     function findHighlightAt(x: number, y: number): PaintedHighlight | undefined {
         const containsPoint = ({ left, right, top, bottom }: DOMRect): boolean =>
             left <= x && x <= right && top <= y && y <= bottom;
-        return painted
+        return paintedHighlights
             .filter(({ range }) => Array.from(range.getClientRects()).some(containsPoint))
             .sort((left, right) => left.highlight.text.length - right.highlight.text.length)[0];
     }
@@ -80,17 +80,17 @@ export function createPainter(): Painter {
 }
 
 function locateHighlights(highlights: PageHighlight[]): PaintedHighlight[] {
-    const index = createTextIndex(document.body);
-    const locateAnchor = createAnchorLocator(index.text);
+    const textIndex = createTextIndex(document.body);
+    const locateAnchor = createAnchorLocator(textIndex.text);
     return highlights.flatMap((highlight) => {
         const span = locateAnchor(parseAnchor(highlight));
-        const range = span && convertSpanToRange(index, span);
+        const range = span && convertSpanToRange(textIndex, span);
         return range ? [{ highlight, range }] : [];
     });
 }
 
-function setLayer(name: string, entries: PaintedHighlight[]): void {
-    CSS.highlights.set(name, new Highlight(...entries.map(({ range }) => range)));
+function registerCssHighlight(name: string, paintedHighlights: PaintedHighlight[]): void {
+    CSS.highlights.set(name, new Highlight(...paintedHighlights.map(({ range }) => range)));
 }
 
 /** A site's background is unknown, so both schemes use dark text on the light fills. */
@@ -100,6 +100,6 @@ function buildHighlightCss(): string {
         ([color, { fill }]) =>
             `::highlight(margent-${color}) { color: ${light.onSurface}; background-color: ${colors[fill]}; }`,
     );
-    const noteRule = `::highlight(${NOTE_LAYER}) { text-decoration: underline dotted 2px ${light.accent}; }`;
+    const noteRule = `::highlight(${NOTE_HIGHLIGHT_NAME}) { text-decoration: underline dotted 2px ${light.accent}; }`;
     return [...colorRules, noteRule].join('\n');
 }

@@ -4,10 +4,10 @@ import { createButton, createElement } from '@reader/page/dom';
 
 import { showInOverlay } from './overlay';
 import { highlighter as strings, results } from '../i18n/en.json';
-import type { SendResult } from '../queue/changes';
+import type { SendResult } from '../queue/entries';
 
 const DURATION_MS = 4000;
-// A warning takes longer to read, and Undo takes time to reach.
+// For a toast with `isWarning` or `onUndo`.
 const LONG_DURATION_MS = 8000;
 
 interface ToastOptions {

@@ -16,5 +16,5 @@ void i18next.init({
     interpolation: { escapeValue: false },
 });
 
-/** For the popup and options page. Scripts that run in web pages import en.json to stay small. */
+/** For the popup and options page. Content scripts import en.json, to limit their bundle size. */
 export const { t } = i18next;

@@ -1,4 +1,4 @@
-import { type AmazonStore, getNotebookUrl } from './stores';
+import { type AmazonStore, getNotebookUrl } from './amazonStores';
 
 // Chrome terminates a service worker whose request takes 30 seconds.
 const REQUEST_TIMEOUT_MS = 25_000;
@@ -20,7 +20,7 @@ export class NotebookError extends Error {
 export async function fetchNotebookPage(store: AmazonStore, query: NotebookQuery): Promise<string> {
     const url = getNotebookUrl(store, query);
     const throwUnavailableError = (): never => {
-        throw new NotebookError('notebookUnavailable', `No usable response from ${url}`);
+        throw new NotebookError('notebookUnavailable', `GET ${url} failed`);
     };
     const response = await fetch(url, {
         credentials: 'include',

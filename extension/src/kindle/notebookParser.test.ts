@@ -1,11 +1,11 @@
 import { parseAnnotationPage, parseLibraryPage } from './notebookParser';
 import { buildBooks, renderBooks, renderRows, SIGN_IN_PAGE } from '../../testing/notebookPages';
 
-const walden = buildBooks()[0]!;
+const book = buildBooks()[0]!;
 
 describe('parseLibraryPage', () => {
     it('reads the fields of a book', () => {
-        expect(parseLibraryPage(renderBooks([walden])).books).toEqual([
+        expect(parseLibraryPage(renderBooks([book])).books).toEqual([
             {
                 asin: 'B01',
                 title: 'Walden',
@@ -18,7 +18,7 @@ describe('parseLibraryPage', () => {
     it.each(['Von: Ada', 'Par\u00a0: Ada', '著者： Ada', 'Ada'])(
         'removes the label from %s',
         (author) => {
-            expect(parseLibraryPage(renderBooks([{ ...walden, author }])).books[0]?.author).toBe(
+            expect(parseLibraryPage(renderBooks([{ ...book, author }])).books[0]?.author).toBe(
                 'Ada',
             );
         },
@@ -38,7 +38,7 @@ describe('parseLibraryPage', () => {
     it.each([
         ['signedOut', SIGN_IN_PAGE],
         ['notebookUnavailable', '<h1>Enter the characters you see below</h1>'],
-    ])('throws %s in place of returning no books', (failure, html) => {
+    ])('throws %s instead of returning no books', (failure, html) => {
         expect(() => parseLibraryPage(html)).toThrow(expect.objectContaining({ failure }));
     });
 });

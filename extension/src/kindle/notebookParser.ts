@@ -37,19 +37,19 @@ export function parseLibraryPage(html: string): LibraryPage {
     const page = parseNotebookPage(html);
     const books = [...page.querySelectorAll('.kp-notebook-library-each-book')].map((book) => ({
         asin: book.id,
-        title: getText(book, 'h2.kp-notebook-searchable'),
-        author: getText(book, 'p.kp-notebook-searchable').replace(AUTHOR_LABEL, ''),
-        annotatedDate: getValue(book, '[id^=kp-notebook-annotated-date]'),
+        title: getElementText(book, 'h2.kp-notebook-searchable'),
+        author: getElementText(book, 'p.kp-notebook-searchable').replace(AUTHOR_LABEL, ''),
+        annotatedDate: getInputValue(book, '[id^=kp-notebook-annotated-date]'),
     }));
-    const token = getValue(page, '.kp-notebook-library-next-page-start');
+    const token = getInputValue(page, '.kp-notebook-library-next-page-start');
     return { books, nextQuery: token ? { library: 'list', token } : null };
 }
 
 export function parseAnnotationPage(html: string): AnnotationPage {
     const page = parseNotebookPage(html);
     const rows = [...page.querySelectorAll('.a-row.a-spacing-base')];
-    const token = getValue(page, '.kp-notebook-annotations-next-page-start');
-    const contentLimitState = getValue(page, '.kp-notebook-content-limit-state');
+    const token = getInputValue(page, '.kp-notebook-annotations-next-page-start');
+    const contentLimitState = getInputValue(page, '.kp-notebook-content-limit-state');
     return {
         highlights: rows.map(parseRow).filter(({ text, note }) => text || note),
         incompleteCount: rows.filter((row) => row.querySelector(INCOMPLETE_SELECTOR)).length,
@@ -57,7 +57,7 @@ export function parseAnnotationPage(html: string): AnnotationPage {
     };
 }
 
-/** Throws NotebookError for a sign-in form or any other page, which must not read as empty. */
+/** Throws NotebookError if `html` is not a notebook page, instead of parsing it as empty. */
 function parseNotebookPage(html: string): ParentNode {
     // Later pages are fragments with several root elements.
     const { document } = parseHTML(`<html><body>${html}</body></html>`);
@@ -75,18 +75,18 @@ function parseNotebookPage(html: string): ParentNode {
 function parseRow(row: Element): Schemas['KindleSyncHighlight'] {
     const className = row.querySelector('.kp-notebook-highlight')?.className ?? '';
     return {
-        text: getText(row, '#highlight'),
-        note: getText(row, '#note'),
+        text: getElementText(row, '#highlight'),
+        note: getElementText(row, '#note'),
         color: COLOR_CLASS.exec(className)?.[1] ?? '',
-        location: Number(getValue(row, '#kp-annotation-location')) || null,
-        page: PAGE_LABEL.exec(getText(row, '#annotationHighlightHeader'))?.[1] ?? '',
+        location: Number(getInputValue(row, '#kp-annotation-location')) || null,
+        page: PAGE_LABEL.exec(getElementText(row, '#annotationHighlightHeader'))?.[1] ?? '',
     };
 }
 
-function getText(parent: ParentNode, selector: string): string {
+function getElementText(parent: ParentNode, selector: string): string {
     return parent.querySelector(selector)?.textContent.trim() ?? '';
 }
 
-function getValue(parent: ParentNode, selector: string): string {
+function getInputValue(parent: ParentNode, selector: string): string {
     return parent.querySelector(selector)?.getAttribute('value') ?? '';
 }

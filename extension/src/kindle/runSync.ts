@@ -1,8 +1,9 @@
 import type { Schemas } from '@/services/api/types';
 
+import { isPastDate } from './annotatedDate';
 import { NotebookError, type NotebookQuery } from './notebookClient';
 import { type NotebookBook, parseAnnotationPage, parseLibraryPage } from './notebookParser';
-import { isPastDate, type KindleState, type SyncFailure, type SyncProgress } from './syncState';
+import type { KindleState, SyncFailure, SyncProgress } from './syncState';
 import { classifyFailure } from '../services/failures';
 
 export interface SyncDependencies {
@@ -84,7 +85,7 @@ async function syncBookPage(
     return { ...nextState, syncedDates: { ...state.syncedDates, [book.asin]: book.annotatedDate } };
 }
 
-/** One unreadable book must not block the rest. Rethrows an `error` that affects every book. */
+/** One unreadable book must not block the others. Rethrows an `error` that affects every book. */
 function skipBook(state: RunningState, error: unknown): RunningState {
     const failure = getFailure(error);
     if (failure !== 'notebookUnavailable' && failure !== 'rejected') throw error;
@@ -110,7 +111,10 @@ async function finishSync(state: RunningState, dependencies: SyncDependencies): 
 
 function assertNewToken(query: NotebookQuery | null, nextQuery: NotebookQuery | null): void {
     if (nextQuery && nextQuery.token === query?.token) {
-        throw new NotebookError('notebookUnavailable', 'nextQuery.token equals query.token');
+        throw new NotebookError(
+            'notebookUnavailable',
+            `nextQuery.token must differ from query.token, got ${nextQuery.token}`,
+        );
     }
 }
 

@@ -12,7 +12,7 @@ import { getEffectiveSettings } from '../services/siteAccess';
 import { kindleStateItem } from '../services/storage';
 
 export const KINDLE_ALARM = 'resumeKindleSync';
-// Spares Amazon, and keeps a sync below the server's limit of 600 requests a minute.
+// Throttles requests to Amazon, and keeps a sync below the server's limit of 600 requests a minute.
 const REQUEST_DELAY_MS = 250;
 
 export const kindleMutex = new Mutex();

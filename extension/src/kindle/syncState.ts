@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { NotebookFailure, NotebookQuery } from './notebookClient';
@@ -24,10 +23,7 @@ export interface SyncProgress {
     failure: SyncFailure | null;
 }
 
-export interface SyncResult extends Pick<
-    SyncProgress,
-    'highlightCount' | 'incompleteCount' | 'failure'
-> {
+interface SyncResult extends Pick<SyncProgress, 'highlightCount' | 'incompleteCount' | 'failure'> {
     finishedAt: string;
 }
 
@@ -61,19 +57,4 @@ export function isSyncDue(lastResult: SyncResult | null, now: Date): boolean {
     if (!lastResult) return true;
     const intervalHours = lastResult.failure ? RETRY_INTERVAL_HOURS : SYNC_INTERVAL_HOURS;
     return differenceInHours(now, lastResult.finishedAt) >= intervalHours;
-}
-
-/**
- * Whether a later highlight is certain to change `annotatedDate`, which has no time of day.
- * Comparing only the year and the day of the month works in every store's language, and the
- * adjacent days cover Amazon's time zone. A date in another month at worst repeats a download.
- */
-export function isPastDate(annotatedDate: string, now: Date): boolean {
-    const numbers = annotatedDate.match(/\d+/g)?.map(Number);
-    if (!numbers) return false;
-    return [-1, 0, 1]
-        .map((dayOffset) => addDays(now, dayOffset))
-        .every(
-            (date) => !numbers.includes(date.getFullYear()) || !numbers.includes(date.getDate()),
-        );
 }

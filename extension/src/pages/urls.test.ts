@@ -3,7 +3,7 @@ import { getPageKey, getPageKind } from './urls';
 it.each([
     ['https://EXAMPLE.com/a?utm_source=mail&fbclid=1#top', 'https://example.com/a'],
     ['https://x.com/ada/status/1?s=20', 'https://x.com/ada/status/1'],
-])('gives %s the key of %s', (url, expectedUrl) => {
+])('returns the same key for %s and %s', (url, expectedUrl) => {
     expect(getPageKey(url)).toBe(getPageKey(expectedUrl));
 });
 
@@ -12,8 +12,8 @@ it('distinguishes pages by their other parameters', () => {
 });
 
 it.each([
-    ['https://www.youtube.com/watch?v=abc', 'video'],
-    ['https://m.youtube.com/shorts/abc', 'video'],
+    ['https://www.youtube.com/watch?v=abcdefghijk', 'video'],
+    ['https://m.youtube.com/shorts/abcdefghijk', 'video'],
     ['https://www.youtube.com/feed/history', 'page'],
     ['https://x.com/ada/status/1/photo/1', 'thread'],
     ['https://example.com/ada/status/1', 'page'],

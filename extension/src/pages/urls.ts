@@ -1,10 +1,9 @@
-// Keep these equal to the parameters that server/margent/library/duplicates.py ignores.
-const TRACKING_PARAMETER =
-    /^(utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|yclid|twclid|igshid|mc_cid|mc_eid|_hsenc|_hsmi|mkt_tok|ref_src|ref_url)$/i;
-const HOST_TRACKING_PARAMETERS = new Map([
-    ['x.com', ['s', 't']],
-    ['www.youtube.com', ['si', 't', 'feature', 'pp']],
-]);
+import urlRules from '../../../server/margent/core/url_rules.json';
+
+const TRACKING_PARAMETER = new RegExp(urlRules.trackingParameterPattern, 'i');
+const HOST_TRACKING_PARAMETERS = new Map(Object.entries(urlRules.hostTrackingParameters));
+const YOUTUBE_VIDEO_URL = new RegExp(urlRules.youtubeVideoPattern);
+const X_POST_URL = new RegExp(urlRules.xPostPattern);
 
 export function isWebUrl(url: string | undefined): url is string {
     return url !== undefined && /^https?:\/\//.test(url) && URL.canParse(url);
@@ -21,14 +20,11 @@ export function getPageKey(url: string): string {
 }
 
 export function findVideoId(url: string): string | null {
-    const { hostname, pathname, searchParams } = new URL(url);
-    if (!/^(www|m)\.youtube\.com$/.test(hostname)) return null;
-    if (pathname === '/watch') return searchParams.get('v');
-    return /^\/(?:shorts|live)\/([\w-]+)/.exec(pathname)?.[1] ?? null;
+    return YOUTUBE_VIDEO_URL.exec(url)?.[1] ?? null;
 }
 
 export function findPostId(url: string): string | null {
-    return /^https:\/\/x\.com\/\w+(?:\/web)?\/status\/(\d+)/.exec(url)?.[1] ?? null;
+    return X_POST_URL.exec(url)?.[2] ?? null;
 }
 
 export function getPageKind(url: string): 'page' | 'video' | 'thread' {

@@ -1,15 +1,4 @@
-import {
-    applyChange,
-    type Change,
-    findNextEntry,
-    getSendResult,
-    type PageHighlight,
-    type QueueEntry,
-} from './changes';
-
-function buildEntry(id: string, fields: Partial<QueueEntry> = {}): QueueEntry {
-    return { id, pageKey: 'page', highlightId: null, failure: null, ...fields };
-}
+import { applyChange, type Change, type PageHighlight } from './changes';
 
 describe('applyChange', () => {
     const highlight: PageHighlight = {
@@ -43,38 +32,5 @@ describe('applyChange', () => {
 
     it('removes a deleted highlight', () => {
         expect(applyChange([highlight], { ...target, type: 'deleteHighlight' })).toEqual([]);
-    });
-});
-
-describe('findNextEntry', () => {
-    it('retries an unreachable entry before later ones', () => {
-        expect(
-            findNextEntry([buildEntry('1', { failure: 'unreachable' }), buildEntry('2')])?.id,
-        ).toBe('1');
-    });
-
-    it.each(['lapsed', 'rejected'] as const)('skips an entry with failure %s', (failure) => {
-        expect(findNextEntry([buildEntry('1', { failure }), buildEntry('2')])?.id).toBe('2');
-    });
-
-    it('skips the edit of a highlight whose creation was refused', () => {
-        const entries = [
-            buildEntry('1', { highlightId: 'a', failure: 'lapsed' }),
-            buildEntry('2', { highlightId: 'a' }),
-            buildEntry('3', { highlightId: 'b' }),
-        ];
-        expect(findNextEntry(entries)?.id).toBe('3');
-    });
-});
-
-describe('getSendResult', () => {
-    it('is "sent" for an entry that left the queue', () => {
-        expect(getSendResult([buildEntry('1', { failure: 'lapsed' })], '2')).toBe('sent');
-    });
-
-    it('is the failure of the entry that stopped the queue', () => {
-        expect(
-            getSendResult([buildEntry('1', { failure: 'unauthorized' }), buildEntry('2')], '2'),
-        ).toBe('unauthorized');
     });
 });

@@ -2,17 +2,11 @@
 import { Mutex } from 'async-mutex';
 import { browser } from 'wxt/browser';
 
-import {
-    applyChange,
-    type Change,
-    findNextEntry,
-    getChangeUrl,
-    getSendResult,
-    type SendResult,
-} from './changes';
+import { applyChange, type Change, getChangeUrl } from './changes';
+import { findNextEntry, getSendResult, type SendResult } from './entries';
 import { addChange, getChange, removeChange, setFailure } from './queueStorage';
 import { sendChange } from './sendChange';
-import { getCachedHighlights, setCachedHighlights } from '../pages/savedPages';
+import { getCachedHighlights, setCachedHighlights } from '../pages/pageCache';
 import { getApiClient, refreshProfile } from '../services/connection';
 import { classifyFailure, type RequestFailure } from '../services/failures';
 import { queueItem } from '../services/storage';
@@ -32,7 +26,7 @@ export async function flushChange(id: string): Promise<SendResult> {
     return getSendResult(await queueItem.getValue(), id);
 }
 
-/** Sends the queued changes in order, until the server is unreachable or refuses the token. */
+/** Sends the queued changes in order, until the server is unreachable or rejects the token. */
 export function flushQueue(): Promise<void> {
     return cacheMutex.runExclusive(async () => {
         let entry = findNextEntry(await queueItem.getValue());

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { storage } from 'wxt/utils/storage';
 
-import { type Change, getChangeUrl, type QueueEntry } from './changes';
+import { type Change, getChangeUrl } from './changes';
+import type { QueueEntry } from './entries';
 import { getPageKey } from '../pages/urls';
 import { queueItem } from '../services/storage';
 

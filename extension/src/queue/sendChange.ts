@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/services/api/types';
 
 import type { Change } from './changes';
-import { fetchItem } from '../pages/savedPages';
+import { fetchItem } from '../pages/libraryClient';
 
 // Typed as `object` because openapi-fetch omits a body field whose only value is null.
 const RESTORE_BODY: object = { deletedAt: null } satisfies Schemas['HighlightUpdate'];

@@ -21,15 +21,16 @@ export async function hasUsableToken(): Promise<boolean> {
 
 /** Verifies `credentials` with the server and stores them. Returns null on success. */
 export async function connectAccount(credentials: Credentials): Promise<ConnectError | null> {
-    const address = credentials.apiUrl.trim().replace(/\/+$/, '');
-    const apiUrl = address.includes('://') ? address : `https://${address}`;
+    const trimmedUrl = credentials.apiUrl.trim().replace(/\/+$/, '');
+    const apiUrl = trimmedUrl.includes('://') ? trimmedUrl : `https://${trimmedUrl}`;
     const token = credentials.token.trim();
     if (!isWebUrl(apiUrl)) return 'invalidUrl';
     if (!TOKEN_FORMAT.test(token)) return 'invalidToken';
     try {
         const profile = await readData(createApiClient({ apiUrl, token }).GET('/profile'));
-        const previous = await connectionItem.getValue();
-        if (previous && previous.profile.id !== profile.id) return 'otherAccount';
+        const previousConnection = await connectionItem.getValue();
+        if (previousConnection && previousConnection.profile.id !== profile.id)
+            return 'otherAccount';
         await connectionItem.setValue({ apiUrl, token, profile, isRevoked: false });
         return null;
     } catch (error) {

@@ -3,10 +3,11 @@ import { defineExtensionMessaging } from '@webext-core/messaging';
 import type { HighlightColor } from '@/services/api/types';
 
 import type { ConnectError, Credentials } from './connection';
-import type { Capture, HighlightChange, PageHighlight, SendResult } from '../queue/changes';
+import type { Capture, HighlightChange, PageHighlight } from '../queue/changes';
+import type { SendResult } from '../queue/entries';
 import type { Post } from '../x/posts';
 
-export interface PageState {
+interface PageState {
     /** Null if the page is not in the library. */
     highlights: PageHighlight[] | null;
     lastColor: HighlightColor;

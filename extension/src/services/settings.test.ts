@@ -2,7 +2,7 @@ import { ALL_SITES_PATTERN, DEFAULT_SETTINGS, listUnusedPatterns } from './setti
 
 const kindleSettings = { ...DEFAULT_SETTINGS, isKindleEnabled: true };
 
-it('lists the pattern of a feature that was switched off', () => {
+it('lists the pattern of a feature that was disabled', () => {
     expect(listUnusedPatterns(kindleSettings, DEFAULT_SETTINGS)).toEqual([
         'https://read.amazon.com/*',
     ]);

@@ -1,14 +1,14 @@
 import type { HighlightColor, Schemas } from '@/services/api/types';
 
-import { type AmazonStore, NOTEBOOK_HOSTS } from '../kindle/stores';
+import { type AmazonStore, NOTEBOOK_HOSTS } from '../kindle/amazonStores';
 
 export const ALL_SITES_PATTERN = '*://*/*';
 export const X_PATTERN = 'https://x.com/*';
 
-export type ReviewChoice = NonNullable<Schemas['KindleSyncRequest']['reviewChoice']>;
+type ReviewChoice = NonNullable<Schemas['KindleSyncRequest']['reviewChoice']>;
 
 export interface Settings {
-    /** Match patterns of the sites on which the highlighter loads by itself. */
+    /** Match patterns of the sites on which the highlighter loads automatically. */
     highlightPatterns: string[];
     lastColor: HighlightColor;
     isKindleEnabled: boolean;
@@ -38,11 +38,12 @@ export function getNotebookPattern(store: AmazonStore): string {
     return `https://${NOTEBOOK_HOSTS[store]}/*`;
 }
 
-/** Returns the host permissions that `previous` needed and that overlap none that `next` needs. */
-export function listUnusedPatterns(previous: Settings, next: Settings): string[] {
-    const requiredPatterns = listRequiredPatterns(next);
-    return listRequiredPatterns(previous).filter(
-        (pattern) => !requiredPatterns.some((required) => hasOverlap(pattern, required)),
+/** Returns the host permissions of `oldSettings` that overlap none of `newSettings`. */
+export function listUnusedPatterns(oldSettings: Settings, newSettings: Settings): string[] {
+    const requiredPatterns = listRequiredPatterns(newSettings);
+    return listRequiredPatterns(oldSettings).filter(
+        (pattern) =>
+            !requiredPatterns.some((requiredPattern) => hasOverlap(pattern, requiredPattern)),
     );
 }
 

@@ -3,7 +3,7 @@ import { browser } from 'wxt/browser';
 import { getNotebookPattern, listUnusedPatterns, type Settings, X_PATTERN } from './settings';
 import { settingsItem } from './storage';
 
-/** Returns the stored settings, with each feature off whose host permission is missing. */
+/** Returns the stored settings, with each feature disabled whose host permission is missing. */
 export async function getEffectiveSettings(): Promise<Settings> {
     const settings = await settingsItem.getValue();
     const grants = await Promise.all(settings.highlightPatterns.map(hasPermission));
@@ -18,21 +18,21 @@ export async function getEffectiveSettings(): Promise<Settings> {
 }
 
 /**
- * Stores `fields`, requests `requiredPattern` and gives up the host permissions that became unused.
- * Returns false if the user refused. Firefox prompts only if an input handler calls it directly.
+ * Stores `fields`, requests `requiredPattern` and removes the host permissions that became unused.
+ * Returns false if the user denied it. Firefox prompts only if an input handler calls it directly.
  */
 export async function changeSettings(
     fields: Partial<Settings>,
     requiredPattern?: string,
 ): Promise<boolean> {
-    // The prompt can close the popup, so `fields` is stored without waiting for the answer.
+    // The prompt can close the popup, so `fields` is stored without awaiting the result.
     const isGranted = requiredPattern
         ? browser.permissions.request({ origins: [requiredPattern] })
         : true;
-    const previous = await settingsItem.getValue();
-    const next = { ...previous, ...fields };
-    await settingsItem.setValue(next);
-    const origins = listUnusedPatterns(previous, next);
+    const oldSettings = await settingsItem.getValue();
+    const newSettings = { ...oldSettings, ...fields };
+    await settingsItem.setValue(newSettings);
+    const origins = listUnusedPatterns(oldSettings, newSettings);
     if (origins.length > 0) await browser.permissions.remove({ origins });
     return isGranted;
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '@/services/api/types';
 
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { INITIAL_KINDLE_STATE, type KindleState } from '../kindle/syncState';
-import type { QueueEntry } from '../queue/changes';
+import type { QueueEntry } from '../queue/entries';
 
 export interface Connection {
     apiUrl: string;

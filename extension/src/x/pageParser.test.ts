@@ -19,7 +19,7 @@ describe.each([
         return parsePagePosts(document);
     }
 
-    it('gives the id, text and author', () => {
+    it('returns the id, text and author', () => {
         expect(parsePosts([post])).toEqual([
             {
                 id: '1',
@@ -38,7 +38,7 @@ describe.each([
         ]);
     });
 
-    it('keeps an emoji that is drawn as an image', () => {
+    it('keeps an emoji that is rendered as an image', () => {
         expect(parsePosts([{ ...post, text: 'Read <img alt="📚">' }])[0]?.content.text).toBe(
             'Read 📚',
         );
@@ -48,7 +48,7 @@ describe.each([
         expect(parsePosts([{ ...post, text: '<a href="/bo/status/9">link</a>' }])[0]?.id).toBe('1');
     });
 
-    it('gives one post for an article that is rendered twice', () => {
+    it('returns one post for an article that is rendered twice', () => {
         expect(parsePosts([post, post])).toHaveLength(1);
     });
 

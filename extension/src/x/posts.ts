@@ -20,11 +20,11 @@ export function removeDuplicatePosts(posts: Post[]): Post[] {
 export function findReplyChain(posts: Post[], postId: string): Post[] {
     const focusedPost = posts.find(({ id }) => id === postId);
     if (!focusedPost) return [];
-    const ownPosts = posts.filter((post) => hasSameAuthor(post, focusedPost));
+    const authorPosts = posts.filter((post) => hasSameAuthor(post, focusedPost));
     const findParent = (post: Post): Post | undefined =>
-        ownPosts.find(({ id }) => id === post.parentId);
+        authorPosts.find(({ id }) => id === post.parentId);
     const findReply = (post: Post): Post | undefined =>
-        ownPosts.find(({ parentId }) => parentId === post.id);
+        authorPosts.find(({ parentId }) => parentId === post.id);
 
     const chain = [focusedPost];
     for (

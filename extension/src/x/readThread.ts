@@ -6,7 +6,7 @@ const MAX_SCROLL_COUNT = 80;
 
 /**
  * Returns the thread of `postId` on the open page. `observedPosts` come from X's responses, and
- * replace their rendered versions, which cut long text and links short.
+ * replace their rendered versions, which truncate long text and links.
  */
 export async function readThread(postId: string, observedPosts: Post[]): Promise<Post[]> {
     const renderedPosts = await collectRenderedThread(postId);

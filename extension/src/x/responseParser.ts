@@ -36,11 +36,11 @@ const visibilityWrapperSchema = z.object({ tweet: tweetSchema });
 
 type Tweet = z.infer<typeof tweetSchema>;
 
-/** Returns the available posts in a GraphQL `response`. A repost gives the original post. */
+/** Returns the available posts in a GraphQL `response`. A repost resolves to its original. */
 export function parseResponsePosts(response: unknown): Post[] {
     const posts = findValues(response, 'tweet_results').flatMap((reference) => {
-        const entry = parseTweet(reference);
-        const tweet = parseTweet(entry?.legacy?.retweeted_status_result) ?? entry;
+        const outerTweet = parseTweet(reference);
+        const tweet = parseTweet(outerTweet?.legacy?.retweeted_status_result) ?? outerTweet;
         if (!tweet) return [];
         const quote = parseTweet(tweet.quoted_status_result);
         const content = { ...getContent(tweet), quotedPost: quote && getContent(quote) };
@@ -70,7 +70,7 @@ function getContent({ core, legacy, details, note_tweet }: Tweet): Schemas['Capt
         authorName: user.core?.name ?? user.legacy?.name,
         // X resolves /i/status/<id> for any author.
         authorHandle: user.core?.screen_name ?? user.legacy?.screen_name ?? 'i',
-        imageUrls: media.map((entry) => entry.media_url_https),
+        imageUrls: media.map((attachment) => attachment.media_url_https),
     };
 }
 

@@ -1,10 +1,6 @@
-import {
-    parseChapters,
-    parseCues,
-    parsePageVariable,
-    parseVideoDetails,
-    selectCaptionTrack,
-} from './parsers';
+import { parseCues, selectCaptionTrack } from './captions';
+import { parseChapters } from './chapters';
+import { parsePageVariable, parseVideoDetails } from './watchPage';
 import type { Capture } from '../queue/changes';
 
 // The web client's caption URLs often need a token that only YouTube's own player can compute.
@@ -38,7 +34,7 @@ function fetchPlayer(videoId: string): Promise<unknown> {
         .catch(() => null);
 }
 
-/** Returns "" if the request fails, since the watch page and player API replace each other. */
+/** Returns "" if the request fails, since the watch page is the player API's fallback. */
 async function fetchText(path: string, options?: RequestInit): Promise<string> {
     try {
         const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);

@@ -1,6 +1,5 @@
 """Posts on X: one through oEmbed, or a whole thread from the browser extension."""
 
-import re
 from collections.abc import Sequence
 from html import escape
 from urllib.parse import urlencode
@@ -16,10 +15,8 @@ from margent.content.readable import ReadableContent
 from margent.content.schemas import CapturedPost, CapturedQuote
 from margent.content.text import normalize_line
 from margent.core.settings import get_settings
+from margent.core.url_rules import X_POST_URL
 
-POST_URL = re.compile(
-    r"https?://(?:(?:www|mobile)\.)?(?:x|twitter)\.com/(\w+)(?:/web)?/status(?:es)?/(\d+)", re.ASCII
-)
 MAX_POST_TITLE_LENGTH = 90
 
 
@@ -30,7 +27,7 @@ class _Oembed(BaseModel):
 
 def find_post_url(url: str) -> str | None:
     """Return `url` in the form that oEmbed accepts, or None if it is not a post."""
-    match = POST_URL.match(url)
+    match = X_POST_URL.match(url)
     return f"https://twitter.com/{match[1]}/status/{match[2]}" if match else None
 
 

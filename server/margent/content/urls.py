@@ -4,12 +4,9 @@ import re
 from base64 import b64encode
 from urllib.parse import urljoin
 
+from margent.core.url_rules import YOUTUBE_VIDEO_URL
+
 HTTP_URL = re.compile(r"https?://[^/\s]", re.IGNORECASE)
-YOUTUBE_VIDEO_URL = re.compile(
-    r"https?://(?:youtu\.be/|(?:(?:www|m|music)\.)?youtube(?:-nocookie)?\.com/"
-    r"(?:watch/?\?(?:[^#]*&)?v=|(?:embed|shorts|live|v)/))(?!videoseries)([\w-]{6,20})",
-    re.ASCII,
-)
 VIMEO_PLAYER_URL = re.compile(r"https?://player\.vimeo\.com/video/(\d+(?:\?h=\w+)?)", re.ASCII)
 
 

@@ -5,20 +5,8 @@ import unicodedata
 from hashlib import blake2b
 from urllib.parse import parse_qsl, urlencode, urlsplit
 
+from margent.core.url_rules import HOST_TRACKING_PARAMETERS, TRACKING_PARAMETER
 from margent.library.authors import format_authors
-
-TRACKING_PARAMETER = re.compile(
-    r"utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|yclid|twclid|igshid|mc_cid|mc_eid"
-    r"|_hsenc|_hsmi|mkt_tok|ref_src|ref_url",
-    re.IGNORECASE,
-)
-# Parameters that carry tracking data on these hosts, but may select content on others.
-HOST_TRACKING_PARAMETERS = {
-    "x.com": {"s", "t"},
-    "twitter.com": {"s", "t"},
-    "youtu.be": {"si", "t"},
-    "www.youtube.com": {"si", "t", "feature", "pp"},
-}
 
 
 def normalize_url(url: str) -> str:

@@ -8,6 +8,7 @@ from margent.content.errors import FetchError
 from margent.content.readable import Chapter, Cue
 from margent.content.transcripts.paragraphs import MAX_PARAGRAPH_LENGTH, merge_cues
 from margent.content.transcripts.parsers import parse_transcript
+from tests.support.shared_cases import get_case_name, load_shared_cases
 
 PUBLISHER_TRANSCRIPTS = {
     "vtt": "WEBVTT\n\n01:02.000 --> 01:04.000\n<v Ada>Salt &amp;\n<i>pepper</i>\n",
@@ -16,10 +17,7 @@ PUBLISHER_TRANSCRIPTS = {
     "json": '{"segments": [{"startTime": 62, "speaker": "Ada", "body": "Salt & pepper"}]}',
     "html": "<cite>Ada:</cite><time>1:02</time><p>Salt &amp; pepper</p>",
 }
-YOUTUBE_TRANSCRIPTS = {
-    "plain": '<transcript><text start="62">It&amp;#39;s &lt;i>so&lt;/i></text><text/></transcript>',
-    "srv3": '<timedtext><body><p t="62000"><s>It&#39;s</s><s> so</s></p></body></timedtext>',
-}
+YOUTUBE_CASES = load_shared_cases("youtubeCases.json")["cues"]
 CUES = st.lists(
     st.builds(
         Cue, st.floats(0, 9999), st.text("ab .?", max_size=200), st.sampled_from([None, "A", "B"])
@@ -32,9 +30,9 @@ def test_parses_each_podcast_format(format_name):
     assert parse_transcript(PUBLISHER_TRANSCRIPTS[format_name]) == [Cue(62, "Salt & pepper", "Ada")]
 
 
-@pytest.mark.parametrize("format_name", YOUTUBE_TRANSCRIPTS)
-def test_parses_each_youtube_format(format_name):
-    assert parse_transcript(YOUTUBE_TRANSCRIPTS[format_name]) == [Cue(62, "It's so")]
+@pytest.mark.parametrize("case", YOUTUBE_CASES, ids=get_case_name)
+def test_parses_each_youtube_format(case):
+    assert parse_transcript(case["xml"]) == [Cue(**cue) for cue in case["expected"]]
 
 
 def test_a_json_segment_without_a_time_follows_the_previous_one():
@@ -54,7 +52,7 @@ def test_text_without_cues_is_unreadable(text):
 
 
 @given(
-    st.sampled_from([*PUBLISHER_TRANSCRIPTS.values(), *YOUTUBE_TRANSCRIPTS.values()]),
+    st.sampled_from([*PUBLISHER_TRANSCRIPTS.values(), *(case["xml"] for case in YOUTUBE_CASES)]),
     st.integers(0, 80),
     st.text(),
 )

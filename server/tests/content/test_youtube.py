@@ -8,7 +8,9 @@ from margent.content.urls import find_youtube_video_id
 from margent.content.youtube.chapters import parse_description_chapters, parse_page_chapters
 from margent.content.youtube.player import TrackList
 from tests.support.content import add_highlight, get_content, list_texts_due_tomorrow
+from tests.support.shared_cases import get_case_name, load_shared_cases
 
+CASES = load_shared_cases("youtubeCases.json")
 VIDEO_ID = "abcdefghijk"
 VIDEO_URL = f"https://www.youtube.com/watch?v={VIDEO_ID}"
 PLAYER_PATH = "/youtube/youtubei/v1/player"
@@ -126,35 +128,16 @@ def test_a_blocked_retry_keeps_the_description(client, save_link, retry_item, si
     assert "A short history." in get_content(client, item)["contentHtml"]
 
 
-def test_selects_written_captions_in_the_spoken_language():
-    tracks = [
-        {"baseUrl": "translated", "languageCode": "en"},
-        {"baseUrl": "automatic", "languageCode": "de", "kind": "asr"},
-        {"baseUrl": "written", "languageCode": "de-DE"},
-    ]
-    assert TrackList(captionTracks=tracks).select_caption_track().base_url == "written"
+@pytest.mark.parametrize("case", CASES["captionTracks"], ids=get_case_name)
+def test_selects_a_caption_track(case):
+    track = TrackList.model_validate(case["trackList"]).select_caption_track()
+    assert track.base_url == case["expectedUrl"]
 
 
-def test_selects_the_default_audio_language_of_a_dubbed_video():
-    tracks = [{"baseUrl": code, "languageCode": code, "kind": "asr"} for code in ("en-US", "ja")]
-    track_list = TrackList(captionTracks=tracks, audioTracks=[{"audioTrackId": "ja.4"}])
-    assert track_list.select_caption_track().language_code == "ja"
-
-
-@pytest.mark.parametrize(
-    "marker",
-    [
-        {"chapterRenderer": {"title": {"simpleText": "Curve"}, "timeRangeStartMillis": 60_000}},
-        {
-            "macroMarkersListItemRenderer": {
-                "title": {"runs": [{"text": "Curve"}]},
-                "timeDescription": {"simpleText": "1:00"},
-            }
-        },
-    ],
-)
-def test_finds_chapter_markers_at_any_depth(marker):
-    assert parse_page_chapters({"overlays": [{"markers": [marker]}]}) == [Chapter(60, "Curve")]
+@pytest.mark.parametrize("case", CASES["chapters"], ids=get_case_name)
+def test_parses_the_chapters_of_the_watch_page(case):
+    expected = [Chapter(**chapter) for chapter in case["expected"]]
+    assert parse_page_chapters(case["initialData"]) == expected
 
 
 @pytest.mark.parametrize("description", ["0:00 One\n1:00 Two", "0:10 One\n1:00 Two\n2:00 Three"])

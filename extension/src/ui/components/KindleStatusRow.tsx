@@ -6,7 +6,7 @@ import { formatShortDate } from '@/i18n/formatDate';
 import { Button } from './Button';
 import { ListRow } from './ListRow';
 import { t } from '../../i18n';
-import { getNotebookUrl } from '../../kindle/stores';
+import { getNotebookUrl } from '../../kindle/amazonStores';
 import type { KindleState } from '../../kindle/syncState';
 import { sendMessage } from '../../services/messaging';
 import { connectionItem, kindleStateItem } from '../../services/storage';

@@ -5,7 +5,7 @@ import type { FC } from 'react';
 import { Button } from './Button';
 import { InlineBanner } from './InlineBanner';
 import { t } from '../../i18n';
-import type { QueueEntry } from '../../queue/changes';
+import type { QueueEntry } from '../../queue/entries';
 import type { RequestFailure } from '../../services/failures';
 import { sendMessage } from '../../services/messaging';
 import { type Connection, queueItem } from '../../services/storage';
@@ -23,19 +23,20 @@ interface StatusBannerProps {
     onReconnect?: () => void;
 }
 
-/** Says why changes are not reaching the server, if they are not. */
+/** Shows the failure that keeps changes from being sent, if there is one. */
 export const StatusBanner: FC<StatusBannerProps> = ({ connection, onReconnect }) => {
     const entries = useStoredValue(queueItem);
-    const retry = useMutation({ mutationFn: () => sendMessage('retryChanges') });
+    const retryMutation = useMutation({ mutationFn: () => sendMessage('retryChanges') });
     const failure = findFailure(connection, entries);
     if (!failure) return null;
 
-    const waitingText = entries.length > 0 ? t('status.waiting', { count: entries.length }) : '';
+    const unsentCountText =
+        entries.length > 0 ? t('status.unsentCount', { count: entries.length }) : '';
     return (
         <InlineBanner
             icon={ICONS[failure]}
             title={t(`status.${failure}.title`)}
-            detail={`${waitingText} ${t(`status.${failure}.detail`)}`}
+            detail={`${unsentCountText} ${t(`status.${failure}.detail`)}`}
             isError={failure === 'unauthorized' || failure === 'rejected'}
         >
             {connection.isRevoked && onReconnect && (
@@ -44,7 +45,11 @@ export const StatusBanner: FC<StatusBannerProps> = ({ connection, onReconnect })
                 </Button>
             )}
             {!connection.isRevoked && entries.length > 0 && (
-                <Button variant="text" isLoading={retry.isPending} onClick={() => retry.mutate()}>
+                <Button
+                    variant="text"
+                    isLoading={retryMutation.isPending}
+                    onClick={() => retryMutation.mutate()}
+                >
                     {t('status.retry')}
                 </Button>
             )}

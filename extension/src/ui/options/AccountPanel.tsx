@@ -32,7 +32,7 @@ export const AccountPanel: FC<{ connection: Connection }> = ({ connection }) => 
                     isError
                     icon={CircleAlert}
                     title={t('account.confirm')}
-                    detail={t('status.waiting', { count: unsentCount })}
+                    detail={t('status.unsentCount', { count: unsentCount })}
                 >
                     <Button variant="text" onClick={handleDisconnect}>
                         {t('account.confirmAction')}

@@ -2,7 +2,7 @@ import { Layers, Store, Tablet } from 'lucide-react';
 import type { FC } from 'react';
 
 import { t } from '../../i18n';
-import { type AmazonStore, NOTEBOOK_HOSTS } from '../../kindle/stores';
+import { type AmazonStore, NOTEBOOK_HOSTS } from '../../kindle/amazonStores';
 import { getNotebookPattern } from '../../services/settings';
 import { changeSettings } from '../../services/siteAccess';
 import { FeatureSwitch } from '../components/FeatureSwitch';
@@ -34,7 +34,7 @@ export const KindleSection: FC = () => {
                 isOn={isKindleEnabled}
                 getFields={(isOn) => ({ isKindleEnabled: isOn })}
             />
-            <ListRow as="label" icon={Store} title={t('kindle.region')}>
+            <ListRow as="label" icon={Store} title={t('kindle.amazonStore')}>
                 <select
                     value={amazonStore}
                     onChange={(event) => handleStoreChange(event.target.value as AmazonStore)}

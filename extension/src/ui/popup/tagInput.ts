@@ -4,14 +4,14 @@ export function parseTagNames(text: string): string[] {
     return [...new Set(text.split(',').map((name) => name.trim()))].filter(Boolean);
 }
 
-/** Returns the `knownNames` that complete the text after the last comma and are not yet in `text`. */
-export function suggestTagNames(text: string, knownNames: string[]): string[] {
+/** Returns the `tagNames` that complete the text after the last comma and are not yet in `text`. */
+export function suggestTagNames(text: string, tagNames: string[]): string[] {
     const enteredNames = text
         .toLowerCase()
         .split(',')
         .map((name) => name.trim());
     const prefix = enteredNames.at(-1) ?? '';
-    return knownNames
+    return tagNames
         .filter(
             (name) =>
                 name.toLowerCase().startsWith(prefix) && !enteredNames.includes(name.toLowerCase()),

@@ -6,7 +6,8 @@ import type { Item } from '@/services/api/types';
 
 import { parseTagNames } from './tagInput';
 import { t } from '../../i18n';
-import { fetchItem, getCachedHighlights } from '../../pages/savedPages';
+import { fetchItem } from '../../pages/libraryClient';
+import { getCachedHighlights } from '../../pages/pageCache';
 import { getPageKey } from '../../pages/urls';
 import { getApiClient } from '../../services/connection';
 import { sendMessage } from '../../services/messaging';
@@ -33,7 +34,7 @@ interface SaveFormState {
 }
 
 export function useSaveForm({ id: tabId, url }: WebTab): SaveFormState {
-    // Until the user chooses, `location` is undefined, which leaves a saved item where it is.
+    // Until the user chooses, `location` is undefined, which keeps a saved item's location.
     const [location, setLocation] = useState<Item['location']>();
     const [tagText, setTagText] = useState('');
     const tagNames = parseTagNames(tagText);
@@ -46,7 +47,7 @@ export function useSaveForm({ id: tabId, url }: WebTab): SaveFormState {
         queryFn: () => findSavedItem(url),
         enabled: !isQueued,
     });
-    const save = useMutation({
+    const saveMutation = useMutation({
         mutationFn: () => sendMessage('saveTab', { tabId, fields: { url, location, tagNames } }),
         async onSuccess(result) {
             if (result === 'sent') await itemQuery.refetch();
@@ -56,16 +57,16 @@ export function useSaveForm({ id: tabId, url }: WebTab): SaveFormState {
 
     return {
         savedItem: itemQuery.data,
-        isQueued: isQueued && !save.isPending,
+        isQueued: isQueued && !saveMutation.isPending,
         location: location ?? itemQuery.data?.location ?? 'inbox',
         setLocation,
         tagText,
         setTagText,
         tagError: hasLongTag ? t('popup.tagTooLong', { maxLength: maxLengths.tagName }) : undefined,
-        isSaving: save.isPending,
-        hasError: save.isError,
+        isSaving: saveMutation.isPending,
+        hasError: saveMutation.isError,
         submitForm() {
-            if (!hasLongTag) save.mutate();
+            if (!hasLongTag) saveMutation.mutate();
         },
     };
 }
