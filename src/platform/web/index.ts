@@ -1,7 +1,6 @@
 import { TextInput } from 'react-native';
 
 import type { Adapters } from '../adapters';
-import { expoSqlite } from '../expoSqlite';
 import { unavailableBilling } from '../unavailableBilling';
 import { fileSharing } from './fileSharing';
 import { fileStorage } from './fileStorage';
@@ -12,6 +11,7 @@ import { keyboardShortcuts } from './keyboardShortcuts';
 import { notifications } from './notifications';
 import { readerHost } from './readerHost';
 import { shareIntake } from './shareIntake';
+import { webSqlite } from './sqlite';
 import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 
@@ -23,7 +23,7 @@ export function createWebAdapters(apiUrl: string): Adapters {
         TimePicker,
         textRecognizer: null,
         billing: unavailableBilling,
-        sqlite: expoSqlite,
+        sqlite: webSqlite,
         fileSharing,
         fileStorage,
         highlightSharing,

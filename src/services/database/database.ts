@@ -4,6 +4,14 @@ import type { SqlConnection, SqlExecutor } from '@/platform/sqlite';
 
 import { MIGRATIONS } from './migrations';
 
+// A negative cache_size is in KiB.
+const CONNECTION_SETTINGS = `
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA cache_size = -64000;
+    PRAGMA temp_store = MEMORY;
+`;
+
 export interface Database extends SqlConnection {
     /** Runs `work` atomically. It must use its own `executor`: the database would deadlock. */
     runTransaction<Result>(work: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
@@ -11,8 +19,7 @@ export interface Database extends SqlConnection {
 
 /** Wraps `connection` and brings its schema to the latest version. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-    // A negative cache_size is in KiB.
-    await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA cache_size = -64000;');
+    await connection.executeScript(CONNECTION_SETTINGS);
     const database = serializeAccess(connection);
     await applyMigrations(database);
     return database;
@@ -49,12 +56,9 @@ async function runTransaction<Result>(
 
 async function applyMigrations(database: Database): Promise<void> {
     const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
-    for (const [index, script] of MIGRATIONS.entries()) {
-        const version = index + 1;
-        if (version > (row?.user_version ?? 0)) {
-            await database.runTransaction((executor) =>
-                executor.executeScript(`${script}; PRAGMA user_version = ${version};`),
-            );
-        }
-    }
+    const scripts = MIGRATIONS.slice(row?.user_version);
+    if (scripts.length === 0) return;
+    await database.runTransaction((executor) =>
+        executor.executeScript(`${scripts.join(';')}; PRAGMA user_version = ${MIGRATIONS.length};`),
+    );
 }

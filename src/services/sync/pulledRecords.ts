@@ -19,6 +19,9 @@ const STORAGE_ORDER: EntityName[] = [
     'reviewCard',
 ];
 
+// Every open database has the latest schema, so one cache serves them all.
+const columnsByTable: Partial<Record<TableName, { name: string }[]>> = {};
+
 /** Stores the server's `records`, reapplies unsent changes and returns the tables that changed. */
 export async function storePulledRecords(
     executor: SqlExecutor,
@@ -53,20 +56,24 @@ async function upsertRows(
     if (!firstRow) return 0;
     const table = getTableName(entity);
     // A newer server may send fields that the table lacks, and the table may have local columns.
-    const tableColumns = await executor.selectRows<{ name: string }>(
-        'SELECT name FROM pragma_table_info(?)',
-        [table],
-    );
-    const columns = tableColumns.map(({ name }) => name).filter((name) => name in firstRow);
+    const columns = (await listColumnNames(executor, table)).filter((name) => name in firstRow);
     const dataColumns = columns.filter((column) => column !== 'id');
     const newValues = dataColumns.map((column) => `excluded.${column}`).join();
+    // Materializing each row as JSONB parses it once instead of once for each column.
     return executor.runStatement(
-        `INSERT INTO ${table} (${columns.join()})
-         SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+        `WITH pulledRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+         INSERT INTO ${table} (${columns.join()})
+         SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM pulledRows WHERE true
          ON CONFLICT (id) DO UPDATE SET (${dataColumns.join()}) = (${newValues})
          WHERE (${dataColumns.join()}) IS NOT (${newValues})`,
         [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
     );
+}
+
+async function listColumnNames(executor: SqlExecutor, table: TableName): Promise<string[]> {
+    const sql = 'SELECT name FROM pragma_table_info(?)';
+    columnsByTable[table] ??= await executor.selectRows<{ name: string }>(sql, [table]);
+    return columnsByTable[table].map(({ name }) => name);
 }
 
 async function removeRows(

@@ -17,6 +17,7 @@ import { confirmRecords, finishRecovery, startRecovery } from './backupRecovery'
 import { storeChangeResults } from './changeResults';
 import { storePulledRecords } from './pulledRecords';
 import type { RecordStore } from './recordStore';
+import { createThrottledEmitter } from './throttledEmitter';
 
 const MAX_BATCH_CHANGE_COUNT = 500;
 const MAX_BATCH_PAYLOAD_BYTES = 512 * 1024;
@@ -29,43 +30,80 @@ interface Batch {
     hasMoreChanges: boolean;
 }
 
+interface Exchange {
+    batch: Batch;
+    response: Promise<Schemas['SyncResponse']>;
+}
+
 /** Pushes all unsent changes and pulls all pages. Calls for one `store` must not overlap. */
 export async function synchronizeStore(
     store: RecordStore,
     sendRequest: SendSyncRequest,
 ): Promise<void> {
-    let isComplete = false;
-    while (!isComplete) {
-        isComplete = await exchangeBatch(store, sendRequest);
+    const emitter = createThrottledEmitter(store);
+    try {
+        await exchangeAllBatches(store, sendRequest, emitter.addChangedTables);
+    } finally {
+        emitter.flushEvents();
     }
 }
 
-/** Sends one request and stores its response. Returns whether nothing is left to exchange. */
-async function exchangeBatch(store: RecordStore, sendRequest: SendSyncRequest): Promise<boolean> {
-    const batch = await readBatch(store.database);
-    const { state, changes, hasMoreChanges } = batch;
-    const response = await sendRequest({
+async function exchangeAllBatches(
+    store: RecordStore,
+    sendRequest: SendSyncRequest,
+    onResponseStored: (changedTables: TableName[]) => void,
+): Promise<void> {
+    const { database } = store;
+    let prefetchedExchange: Exchange | null = null;
+    let isComplete = false;
+    while (!isComplete) {
+        const exchange: Exchange =
+            prefetchedExchange ??
+            (await startExchange(store, sendRequest, await getSyncState(database)));
+        prefetchedExchange = null;
+        const { batch } = exchange;
+        const response = await exchange.response;
+        const { cursor, epoch, hasMore } = response;
+
+        if (batch.state.epoch !== null && epoch !== batch.state.epoch) {
+            // The results are discarded: the restored server may lack the records that they refer to.
+            await database.runTransaction((executor) => startRecovery(executor, epoch));
+            continue;
+        }
+        // The next page downloads while this one is stored. Sent changes stay in the queue until
+        // then, so after a push the next request would repeat them.
+        if (hasMore && batch.changes.length === 0) {
+            const nextState = { ...batch.state, cursor, epoch };
+            prefetchedExchange = await startExchange(store, sendRequest, nextState);
+        }
+        const changedTables = await database.runTransaction((executor) =>
+            storeResponse(executor, batch, response, store.generateId),
+        );
+        onResponseStored(changedTables);
+        isComplete = !hasMore && !batch.hasMoreChanges;
+    }
+}
+
+/** Sends the next batch with the cursor of `state`, without waiting for the response. */
+async function startExchange(
+    store: RecordStore,
+    sendRequest: SendSyncRequest,
+    state: SyncState,
+): Promise<Exchange> {
+    const batch = await readBatch(store.database, state);
+    const response = sendRequest({
         deviceId: state.deviceId,
         sentAt: store.getCurrentTime().toISOString(),
         cursor: state.cursor,
-        changes: changes.map(({ sequence, errorCode, ...change }) => change),
-        hasMoreChanges,
+        changes: batch.changes.map(({ sequence, errorCode, ...change }) => change),
+        hasMoreChanges: batch.hasMoreChanges,
     });
-
-    if (state.epoch !== null && response.epoch !== state.epoch) {
-        // The results are discarded: the restored server may lack the records that they refer to.
-        await store.database.runTransaction((executor) => startRecovery(executor, response.epoch));
-        return false;
-    }
-    const changedTables = await store.database.runTransaction((executor) =>
-        storeResponse(executor, batch, response, store.generateId),
-    );
-    store.emitEvent({ changedTables: new Set(changedTables), hasNewChanges: false });
-    return !response.hasMore && !hasMoreChanges;
+    // A prefetch can fail before it is awaited, which would be reported as an unhandled rejection.
+    response.catch(() => undefined);
+    return { batch, response };
 }
 
-async function readBatch(executor: SqlExecutor): Promise<Batch> {
-    const state = await getSyncState(executor);
+async function readBatch(executor: SqlExecutor, state: SyncState): Promise<Batch> {
     if (state.isRecovering) return { state, changes: [], hasMoreChanges: true };
     const changes = await listUnsentChanges(
         executor,
