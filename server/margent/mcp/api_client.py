@@ -1,3 +1,4 @@
+from contextlib import suppress
 from functools import cache
 from http import HTTPStatus
 from typing import Any, Literal, TypeVar
@@ -20,9 +21,10 @@ ResultT = TypeVar("ResultT", bound=BaseModel)
 class ApiTokenVerifier:
     async def verify_token(self, token: str) -> AccessToken | None:
         """Refuse only on a 401. Tool calls report rate limits and outages themselves."""
-        response = await _get_http_client().get("/profile", headers=_build_headers(token))
-        if response.status_code == HTTPStatus.UNAUTHORIZED:
-            return None
+        with suppress(TransportError):
+            response = await _get_http_client().get("/profile", headers=_build_headers(token))
+            if response.status_code == HTTPStatus.UNAUTHORIZED:
+                return None
         return AccessToken(token=token, client_id="personal-token", scopes=[])
 
 

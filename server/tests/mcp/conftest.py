@@ -4,6 +4,7 @@ import os
 import socket
 import subprocess
 import sys
+from contextlib import contextmanager
 from threading import Thread
 
 import pytest
@@ -21,8 +22,8 @@ def api_url(session_app):
     server.shutdown()
 
 
-@pytest.fixture(scope="module")
-def mcp_url(api_url):
+@contextmanager
+def run_mcp_server(api_url):
     # The socket is already listening, so the first request waits until uvicorn has started.
     with socket.create_server(("127.0.0.1", 0)) as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}/mcp"
@@ -34,6 +35,18 @@ def mcp_url(api_url):
     with process:
         yield url
         process.terminate()
+
+
+@pytest.fixture(scope="module")
+def mcp_url(api_url):
+    with run_mcp_server(api_url) as url:
+        yield url
+
+
+@pytest.fixture
+def mcp_client_without_api(app, free_port):
+    with run_mcp_server(f"http://127.0.0.1:{free_port}") as url:
+        yield McpClient(url, "mgt_token")
 
 
 @pytest.fixture

@@ -40,6 +40,12 @@ def test_request_without_a_valid_token_is_a_401(app, mcp_url, headers):
     assert httpx2.post(mcp_url, json={}, headers=headers, timeout=60).status_code == 401
 
 
+def test_api_outage_is_reported_by_the_tool(mcp_client_without_api):
+    result = mcp_client_without_api.request_tool("list_tags")
+
+    assert "got no response; retry later" in result.content[0].text
+
+
 def test_search_library_returns_highlights_with_their_source(mcp_client, user):
     create_highlight(user, create_item(user, title="Walden"), text="Simplify, simplify.")
 
