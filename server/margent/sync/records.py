@@ -12,6 +12,7 @@ from uuid import UUID
 
 from blinker import Signal
 from pydantic import BaseModel
+from sqlalchemy.orm.attributes import flag_modified
 
 from margent.accounts.models import User
 from margent.core.clock import get_current_time
@@ -89,6 +90,8 @@ def update_record(
     assign_revision(record, values)
     for name, value in values.items():
         setattr(record, name, value)
+        # SQLAlchemy batches only updates of the same columns, so an equal value is written too.
+        flag_modified(record, name)
     if edit is not None:
         timestamps = dict.fromkeys(values, edit.time.timestamp())
         record.field_timestamps = {**record.field_timestamps, **timestamps}

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
 
 from margent.core.database import db
 from margent.review.models import ReviewCard
@@ -12,6 +13,18 @@ from tests.support.sync_requests import build_change, get_error_codes, post_sync
 @pytest.fixture
 def card(user):
     return db.session.get(ReviewCard, create_highlight(user).id)
+
+
+@pytest.fixture
+def executed_statements(app):
+    statements = []
+
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(db.engine, "before_cursor_execute", record_statement)
 
 
 def build_grade(highlight_id, interval_days, age_hours=0):
@@ -60,3 +73,11 @@ def test_undone_grade_does_not_block_an_earlier_one(client, card):
 
 def test_grade_of_an_absent_highlight_is_accepted(client):
     assert get_error_codes(post_sync(client, build_grade(uuid4(), 3))) == [None]
+
+
+def test_one_statement_updates_cards_whose_changed_fields_differ(client, user, executed_statements):
+    grades = [build_grade(create_highlight(user).id, interval_days) for interval_days in (1, 7, 1)]
+
+    post_sync(client, *grades)
+
+    assert sum(sql.startswith("UPDATE review_cards") for sql in executed_statements) == 1
