@@ -18,7 +18,8 @@ async function bundleFile(entryPath: string, options: BuildOptions = {}): Promis
         entryPoints: [path.join(__dirname, entryPath)],
         bundle: true,
         minify: true,
-        format: 'iife',
+        // For a stack trace, V8 parses each running function again, and an IIFE is a whole bundle.
+        format: 'esm',
         target: ['safari16.4', 'chrome111'],
         logOverride: { 'empty-import-meta': 'silent' },
         ...options,
@@ -35,11 +36,12 @@ async function writeModule(name: string, value: object): Promise<void> {
     await rename(temporaryPath, outputPath);
 }
 
-async function buildScript(format: string, options?: BuildOptions): Promise<void> {
-    const source = await bundleFile(`${format}/index.ts`, options);
+async function buildScript(format: string, workerSource?: string): Promise<void> {
+    const source = await bundleFile(`${format}/index.ts`);
     await writeModule(format, {
         source,
         hash: createHash('sha256').update(source).digest('base64'),
+        workerSource,
     });
 }
 
@@ -65,11 +67,12 @@ async function buildPdfAssets(): Promise<void> {
 
 async function main(): Promise<void> {
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-    const workerSource = await bundleFile('pdf/worker.ts');
+    // Without exports, this is a classic script. An opaque origin cannot start a module worker.
+    const workerSource = await bundleFile('pdf/worker.ts', { format: 'cjs' });
     await Promise.all([
         buildScript('article'),
         buildScript('epub'),
-        buildScript('pdf', { define: { PDF_WORKER_SOURCE: JSON.stringify(workerSource) } }),
+        buildScript('pdf', workerSource),
         buildStyles(),
         buildPdfAssets(),
     ]);

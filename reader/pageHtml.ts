@@ -1,6 +1,8 @@
 import { EMBED_ORIGINS } from './protocol/embedOrigins';
 import type { ReaderFormat } from './protocol/hostMessages';
 
+export const WORKER_SOURCE_ID = 'reader-worker-source';
+
 // An ePub or PDF can reach no server at all.
 const SOURCE_DIRECTIVES: Record<ReaderFormat, string> = {
     article: `img-src blob: data: https:; media-src http: https:; frame-src ${EMBED_ORIGINS.join(' ')}`,
@@ -17,6 +19,8 @@ export interface PageScript {
     source: string;
     /** The SHA-256 of `source`, in base64. */
     hash: string;
+    /** The page holds it as a data block, which the browser neither hashes nor compiles. */
+    workerSource?: string;
 }
 
 /** Returns the self-contained page for `format`. Its policy runs no script but its own. */
@@ -35,6 +39,9 @@ export function buildPageHtml(
         "style-src 'unsafe-inline'; font-src data:",
         SOURCE_DIRECTIVES[format],
     ].join('; ');
+    const workerBlock = script.workerSource
+        ? `<script id="${WORKER_SOURCE_ID}" type="text/plain">${script.workerSource}</script>`
+        : '';
     return `<!doctype html>
 <html>
 <head>
@@ -43,6 +50,6 @@ export function buildPageHtml(
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${fontFaces}${styles.rules}</style>
 </head>
-<body><script>${script.source}</script></body>
+<body>${workerBlock}<script type="module">${script.source}</script></body>
 </html>`;
 }

@@ -1,4 +1,4 @@
-// Imported first, so that the worker compiles while this page evaluates pdf.js.
+// Imported first, so that the worker starts while this page evaluates pdf.js.
 import './workerPort';
 
 import { createPdfView } from './pdfView';

@@ -9,8 +9,24 @@ import { workerPort } from './workerPort';
 import { MAX_CHUNK_SIZE, readFileRange, requestResource } from '../page/bridge';
 
 class HostRangeTransport extends PDFDataRangeTransport {
+    private readonly prefetchedRanges = new Map<string, Promise<Uint8Array>>();
+
+    /** pdf.js begins with the first and last chunks, so they are read while its worker starts. */
+    constructor(fileSize: number) {
+        super(fileSize, null);
+        const lastChunkStart =
+            Math.floor(Math.max(0, fileSize - 1) / MAX_CHUNK_SIZE) * MAX_CHUNK_SIZE;
+        for (const start of new Set([0, lastChunkStart])) {
+            const end = Math.min(start + MAX_CHUNK_SIZE, fileSize);
+            this.prefetchedRanges.set(`${start}-${end}`, readFileRange(start, end));
+        }
+    }
+
     override requestDataRange(start: number, end: number): void {
-        void readFileRange(start, end).then((bytes) => this.onDataRange(start, bytes));
+        const key = `${start}-${end}`;
+        const range = this.prefetchedRanges.get(key) ?? readFileRange(start, end);
+        this.prefetchedRanges.delete(key);
+        void range.then((bytes) => this.onDataRange(start, bytes));
     }
 }
 
@@ -25,7 +41,7 @@ class HostBinaryDataFactory {
 export function openPdf(fileSize: number): Promise<PDFDocumentProxy> {
     GlobalWorkerOptions.workerPort = workerPort;
     return getDocument({
-        range: new HostRangeTransport(fileSize, null),
+        range: new HostRangeTransport(fileSize),
         rangeChunkSize: MAX_CHUNK_SIZE,
         disableAutoFetch: true,
         disableStream: true,

@@ -1,6 +1,9 @@
-/** The bundle of worker.ts, which build.ts defines. */
-declare const PDF_WORKER_SOURCE: string;
+import { WORKER_SOURCE_ID } from '../pageHtml';
 
-const workerScript = new Blob([PDF_WORKER_SOURCE], { type: 'text/javascript' });
+/** The bundle of worker.ts. */
+const workerSource = document.getElementById(WORKER_SOURCE_ID)?.textContent;
+if (!workerSource) throw new Error(`The page has no element with id ${WORKER_SOURCE_ID}`);
+
+const workerScript = new Blob([workerSource], { type: 'text/javascript' });
 
 export const workerPort = new Worker(URL.createObjectURL(workerScript));
