@@ -5,7 +5,8 @@ import type { SyncActivity } from '@/services/sync/syncScheduler';
 
 import { indexNextBatch } from './searchIndexRepository';
 
-// The pause leaves the database and the JavaScript thread to the screens.
+// Small batches with a delay keep the database and the JavaScript thread available to the screens.
+const BATCH_SIZE = 500;
 const BATCH_DELAY_MS = 30;
 
 /** Empties the index queue whenever no sync is running, until the returned function is called. */
@@ -24,7 +25,7 @@ export function startBackgroundIndexing(
 
     async function runBatch(): Promise<void> {
         // A failed batch stays queued, and the next search retries it and reports its error.
-        const hasIndexedRecords = await indexNextBatch(database).catch(() => false);
+        const hasIndexedRecords = await indexNextBatch(database, BATCH_SIZE).catch(() => false);
         if (hasIndexedRecords) scheduleBatch();
     }
 

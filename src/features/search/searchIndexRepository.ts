@@ -4,7 +4,7 @@ import { VISIBLE_HIGHLIGHTS } from '@/services/database/highlightRepository';
 
 import { buildEntryText } from './entryText';
 
-export const INDEX_BATCH_SIZE = 500;
+export const INDEX_BATCH_SIZE = 2500;
 
 /** For each entity, the records of a batch that get an entry, and the texts of that entry. */
 const INDEX_SOURCES = {
@@ -27,23 +27,29 @@ type RecordTexts = [rowId: number, rankedText: string, otherText: string];
 /** Empties the queue. Each batch is its own transaction, so other reads and writes interleave. */
 export async function updateSearchIndex(database: Database): Promise<void> {
     let hasIndexedRecords = true;
-    while (hasIndexedRecords) hasIndexedRecords = await indexNextBatch(database);
+    while (hasIndexedRecords) hasIndexedRecords = await indexNextBatch(database, INDEX_BATCH_SIZE);
 }
 
-/** Indexes up to INDEX_BATCH_SIZE queued records. Returns false if the queue was empty. */
-export async function indexNextBatch(database: Database): Promise<boolean> {
+/** Indexes up to `batchSize` queued records. Returns false if the queue was empty. */
+export async function indexNextBatch(database: Database, batchSize: number): Promise<boolean> {
     const [nextRecord] = await database.selectRows<{ entity: SearchEntity }>(
         'SELECT entity FROM searchIndexQueue LIMIT 1',
     );
     if (!nextRecord) return false;
-    await database.runTransaction((executor) => replaceEntries(executor, nextRecord.entity));
+    await database.runTransaction((executor) =>
+        replaceEntries(executor, nextRecord.entity, batchSize),
+    );
     return true;
 }
 
-async function replaceEntries(executor: SqlExecutor, entity: SearchEntity): Promise<void> {
+async function replaceEntries(
+    executor: SqlExecutor,
+    entity: SearchEntity,
+    batchSize: number,
+): Promise<void> {
     const { table, visibleRecords, texts } = INDEX_SOURCES[entity];
     const batch = `SELECT recordRowId FROM searchIndexQueue WHERE entity = '${entity}'
-        ORDER BY recordRowId LIMIT ${INDEX_BATCH_SIZE}`;
+        ORDER BY recordRowId LIMIT ${batchSize}`;
     // One JSON value crosses the boundary to SQLite much faster than one row for each record.
     const [row] = await executor.selectRows<{ records: string }>(
         `WITH batch AS (${batch})
