@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
 import { countPendingChanges } from '@/services/database/pendingChangeRepository';
-import { startSession, useSessionStore } from '@/stores/sessionStore';
+import { endSession, startSession, useSessionStore } from '@/stores/sessionStore';
 
 import { App } from '../App';
 import { createTestAdapters } from './adapters';
@@ -60,6 +61,25 @@ it('keeps unsynced changes when the server has ended the session', async () => {
     await startSession(adapters, session);
 
     expect((await countPendingChanges(getStore().database)).unsentCount).toBeGreaterThan(0);
+});
+
+it('hides the toast of an account when its session ends', async () => {
+    const adapters = await relaunchSignedInApp();
+    const hideToast = jest.spyOn(Toast, 'hide');
+
+    await act(() => endSession(adapters, { shouldDeleteData: false }));
+
+    expect(hideToast).toHaveBeenCalled();
+});
+
+it('gives another account its own database', async () => {
+    const adapters = createTestAdapters();
+    await startSession(adapters, session);
+    await createItem(getStore());
+
+    await startSession(adapters, { ...session, user: buildUser({ id: 'other-user' }) });
+
+    expect((await countPendingChanges(getStore().database)).unsentCount).toBe(0);
 });
 
 it('keeps its open database when it is remounted', async () => {

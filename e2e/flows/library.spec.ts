@@ -174,6 +174,18 @@ test('an upload that lost its connection succeeds on Retry', async ({ page }) =>
     await expect(getItemRow(page, 'Notes')).toBeVisible();
 });
 
+test('an upload that was interrupted finishes after a restart', async ({ page }) => {
+    await openNewAccount(page, 'empty');
+    await page.route('**/files', (route) => route.abort());
+    await addFile(page, 'Notes.md', 'A first line.');
+    await expect(page.getByRole('alert')).toBeVisible();
+
+    await page.unroute('**/files');
+    await page.reload();
+
+    await expect(getItemRow(page, 'Notes')).toBeVisible();
+});
+
 test('a damaged PDF is refused with its own message', async ({ page }) => {
     await openNewAccount(page, 'empty');
 

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type FC, type PropsWithChildren, useEffect, useState } from 'react';
 
+import { hideToast } from '@/components/toast';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AccountServices } from '@/services/accountServices';
 
@@ -22,6 +23,9 @@ export const AccountProvider: FC<AccountProviderProps> = ({ services, children }
             ),
         [queryClient, services],
     );
+
+    // A toast's Undo would otherwise write to this account's closed database.
+    useEffect(() => hideToast, []);
 
     return (
         <QueryClientProvider client={queryClient}>

@@ -37,8 +37,8 @@ def upload_file(form: FileUploadForm) -> Response:
     """Add an ePub, PDF or Markdown file
 
     A file that is already in the library returns its item with status 200. A refusal has the code
-    too_large, archive_too_large, encrypted_file, drm_protected, corrupt_file, empty_file or
-    unsupported_file.
+    too_large, archive_too_large, markdown_too_large, encrypted_file, drm_protected, corrupt_file,
+    empty_file or unsupported_file.
     """
     user = get_current_user()
     require_entitlement(user)

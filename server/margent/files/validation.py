@@ -24,7 +24,7 @@ FORMATS_BY_SUFFIX: dict[str, FileFormat] = {
     ".markdown": "markdown",
     ".txt": "markdown",
 }
-# The reader lays out a Markdown file as one page, and parsing takes 50 times its size in memory.
+# The reader lays out a Markdown file as one page, and parsing can take 140 times its size.
 MAX_MARKDOWN_BYTES = 5 * 1024**2
 # A longer Markdown file is converted by a worker, and has status "fetching" until then.
 MAX_INLINE_MARKDOWN_BYTES = 256 * 1024

@@ -126,6 +126,14 @@ def test_eleventh_code_in_an_hour_is_refused(anonymous_client):
     assert [response.status_code for response in responses] == [204] * 10 + [429]
 
 
+def test_client_address_gets_200_codes_an_hour(anonymous_client):
+    bodies = [{"email": f"reader{index}@example.com"} for index in range(201)]
+
+    responses = [anonymous_client.post("/auth/code", json=body) for body in bodies]
+
+    assert [response.status_code for response in responses] == [204] * 200 + [429]
+
+
 def test_invalid_email_error_names_the_field(anonymous_client):
     response = anonymous_client.post("/auth/code", json={"email": "ada\r\nBcc: x@example.com"})
 

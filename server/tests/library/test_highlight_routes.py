@@ -45,6 +45,14 @@ def test_error_for_an_oversized_text_names_the_limit(client, user):
     assert response.json["message"] == "text: String should have at most 8000 characters"
 
 
+def test_error_for_an_oversized_note_names_the_limit(client, user):
+    highlight = create_highlight(user)
+
+    response = client.patch(f"/highlights/{highlight.id}", json={"note": "a" * 100_001})
+
+    assert response.json["message"] == "note: String should have at most 100000 characters"
+
+
 def test_patch_of_the_note_keeps_the_text(client, user):
     highlight = create_highlight(user, text="Simplify.")
 

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findRecord } from '@/services/database/rows';
 import { findTagByName } from '@/services/database/tagRepository';
+import { setNetworkType } from '@tests/fakes/network';
 import { buildErrorResponse, mockApi } from '@tests/mockApi';
 import { createHighlight, createTag, createTestStore } from '@tests/records';
 import { advanceTime, renderScreen } from '@tests/renderScreen';
@@ -49,4 +50,14 @@ it('does not open the Paywall when the server requires a subscription', async ()
     await advanceTime(1000);
 
     expect(onNavigate).not.toHaveBeenCalled();
+});
+
+it('offers no Retry while the device is offline', async () => {
+    mockApi({});
+    await renderSuggestions();
+    await screen.findByRole('button', { name: 'Retry' });
+
+    act(() => setNetworkType('NONE'));
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

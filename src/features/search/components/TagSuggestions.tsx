@@ -41,7 +41,7 @@ export const TagSuggestions: FC<TagSuggestionsProps> = ({ highlight }) => {
             </Row>
         );
     }
-    if (query.isLoadingError) {
+    if (query.isLoadingError && availability !== 'offline') {
         return (
             <Row flexWrap="wrap" gap="s">
                 <AiLabel>{t('search.tags.failed')}</AiLabel>
