@@ -1,24 +1,12 @@
 import { type FC, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { describeLengthError, type TextLimits } from '@/i18n/describeLengthError';
-import type { TextVariant } from '@/theme/theme';
+import { describeLengthError } from '@/i18n/describeLengthError';
 
-import { ActionButton } from './ActionButton';
 import { ModalSheet } from './ModalSheet';
-import { TextField } from './TextField';
+import { TextEditForm, type TextEditOptions } from './TextEditForm';
 import { showErrorToast } from './toast';
 
-interface TextFormProps extends TextLimits {
-    /** The title of the sheet and the label of its field. */
-    title: string;
-    initialText: string;
-    placeholder?: string;
-    textVariant?: TextVariant;
-    isSingleLine?: boolean;
-}
-
-interface TextEditSheetProps extends TextFormProps {
+interface TextEditSheetProps extends TextEditOptions {
     isOpen: boolean;
     /** Receives the trimmed text, if it is valid and has changed. */
     onSave: (text: string) => void;
@@ -50,59 +38,12 @@ export const TextEditSheet: FC<TextEditSheetProps> = ({
 
     return (
         <ModalSheet isOpen={isOpen} title={formProps.title} onClose={handleClose}>
-            <TextForm
+            <TextEditForm
                 {...formProps}
                 startText={startText}
                 onChange={(text) => (draftRef.current = text)}
                 onSubmit={handleClose}
             />
         </ModalSheet>
-    );
-};
-
-interface TextFormState {
-    /** The first value of the field: `initialText`, or an unsaved edit of it. */
-    startText: string;
-    onChange: (text: string) => void;
-    onSubmit: () => void;
-}
-
-const TextForm: FC<TextFormProps & TextFormState> = ({
-    title,
-    initialText,
-    startText,
-    placeholder = '',
-    textVariant,
-    isSingleLine,
-    onChange,
-    onSubmit,
-    ...limits
-}) => {
-    const { t } = useTranslation();
-    const [text, setText] = useState(startText);
-    const errorMessage = describeLengthError(text.trim(), limits);
-    const handleChange = (value: string): void => {
-        setText(value);
-        onChange(value);
-    };
-    return (
-        <>
-            <TextField
-                autoFocus
-                label={title}
-                placeholder={placeholder}
-                textVariant={textVariant}
-                multiline={!isSingleLine}
-                value={text}
-                errorMessage={text === initialText ? null : errorMessage}
-                onChangeText={handleChange}
-                onSubmitEditing={isSingleLine && !errorMessage ? onSubmit : undefined}
-            />
-            <ActionButton
-                label={t('common.save')}
-                isDisabled={errorMessage !== null}
-                onPress={onSubmit}
-            />
-        </>
     );
 };
