@@ -1,10 +1,13 @@
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Box } from '@/components/Box';
+import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
@@ -15,6 +18,7 @@ import { useSavePassages } from '../hooks/useSavePassages';
 import { buildPassages } from '../passages';
 import { BookField, type BookFieldProps } from './BookField';
 import { ScanFrame } from './ScanFrame';
+import { SelectableLineList } from './SelectableLineList';
 import { SelectablePage } from './SelectablePage';
 
 interface LineSelectionViewProps extends BookFieldProps {
@@ -33,6 +37,8 @@ export const LineSelectionView: FC<LineSelectionViewProps> = ({
     const paddingBottom = useBottomPadding();
     const saving = useSavePassages();
     const [selectedIndexes, setSelectedIndexes] = useState(new Set<number>());
+    const [isListShown, setIsListShown] = useState(false);
+    const SelectableLines = isListShown ? SelectableLineList : SelectablePage;
     const passages = buildPassages(page.lines, selectedIndexes);
 
     const handleSaved = (savedBook: NonNullable<typeof book>): void => {
@@ -66,6 +72,12 @@ export const LineSelectionView: FC<LineSelectionViewProps> = ({
                     isDisabled={passages.length === 0}
                     onPress={() => setSelectedIndexes(new Set())}
                 />
+                <IconButton
+                    icon={isListShown ? ImageIcon : ListChecks}
+                    label={t(isListShown ? 'scan.showPhoto' : 'scan.showList')}
+                    backgroundColor="surfaceVariant"
+                    onPress={() => setIsListShown(!isListShown)}
+                />
             </Row>
             <BookField book={book} onBookChange={onBookChange} />
             <ActionButton
@@ -83,7 +95,7 @@ export const LineSelectionView: FC<LineSelectionViewProps> = ({
     return (
         <ScanFrame
             title={t('scan.selectTitle')}
-            hint={t('scan.selectHint')}
+            hint={t(isListShown ? 'scan.selectInListHint' : 'scan.selectHint')}
             hintIcon={Pointer}
             panel={panel}
             trailing={
@@ -95,7 +107,7 @@ export const LineSelectionView: FC<LineSelectionViewProps> = ({
                 />
             }
         >
-            <SelectablePage
+            <SelectableLines
                 page={page}
                 selectedIndexes={selectedIndexes}
                 onChange={setSelectedIndexes}

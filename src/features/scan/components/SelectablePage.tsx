@@ -9,7 +9,7 @@ import type { RecognizedPage } from '@/platform/textRecognizer';
 import { useLineSwipe } from '../hooks/useLineSwipe';
 import { toggleLineRange } from '../lineSelection';
 
-interface SelectablePageProps {
+export interface SelectablePageProps {
     page: RecognizedPage;
     selectedIndexes: ReadonlySet<number>;
     onChange: (selectedIndexes: Set<number>) => void;

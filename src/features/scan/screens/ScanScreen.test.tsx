@@ -75,6 +75,30 @@ it('saves one highlight for each run of lines while offline', async () => {
     ]);
 });
 
+it('saves a line that is tapped in the list of lines', async () => {
+    const store = await createTestStore();
+    const { user } = await capturePage({ store, params: { itemId: await createItem(store) } });
+    await user.press(await screen.findByRole('button', { name: 'Show lines as a list' }));
+    await user.press(screen.getByText('I went to the woods because I wished to live'));
+
+    await user.press(screen.getByRole('button', { name: 'Save 1 highlight' }));
+
+    expect(await listSavedHighlights(store)).toMatchObject([
+        { text: 'I went to the woods because I wished to live' },
+    ]);
+});
+
+it('keeps the selection when the list of lines replaces the photo', async () => {
+    const { user } = await capturePage();
+    await selectLines(0);
+
+    await user.press(screen.getByRole('button', { name: 'Show lines as a list' }));
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(
+        /^I went to the woods/,
+    );
+});
+
 it('creates a new book for the highlight', async () => {
     const { store, user } = await capturePage();
     await selectLines(0);
