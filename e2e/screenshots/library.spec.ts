@@ -56,6 +56,7 @@ test('fetching, failed and offline rows', async ({ page, context, site }) => {
     await expect(page.getByText('Couldn’t fetch, retry')).toBeVisible();
     site.pauseResponses();
     await saveLink(page, site.articleUrl);
+    await expect(page.getByText('Fetching…')).toBeVisible();
     await captureScreen(page, 'library-fetching');
 
     await context.setOffline(true);

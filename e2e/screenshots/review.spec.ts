@@ -13,6 +13,7 @@ import {
     gradeCards,
     moveClockToTomorrow,
     startReview,
+    waitForCard,
 } from '../support/review';
 
 const OVERVIEW_SQL = 'SELECT dueAt FROM reviewCards';
@@ -50,6 +51,7 @@ test('daily review', async ({ page, context }) => {
     for (const grade of ['Easy', 'Hard', 'Again', 'Easy'] as const) {
         await getGradeButton(page, grade).click();
     }
+    await waitForCard(page);
     await captureScreen(page, 'review-card');
     await dragCard(page, 140);
     await captureScreen(page, 'review-swipe');
@@ -172,7 +174,7 @@ test('deferred highlights', async ({ page }) => {
     await pressButton(page, 'Start review');
     await pressButton(page, 'Got it');
     await gradeCards(page, 5);
-    await expect(page.getByText('Review complete')).toBeVisible();
+    await expect(page.getByRole('button', { name: '10 new highlights' })).toBeVisible();
     await captureScreen(page, 'review-summary-deferred');
     await pressButton(page, 'Done');
     await captureScreen(page, 'review-home-deferred');

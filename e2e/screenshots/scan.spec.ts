@@ -1,9 +1,33 @@
+import path from 'node:path';
+
 import { expect, test } from '@playwright/test';
 
+import { buildBookPage } from '../../dev/fakes/bookPage';
 import { openNewAccount, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { PRODUCTION_WEB_URL } from '../support/environment';
+import { API_PORT, LAUNCH_OPTIONS, PRODUCTION_WEB_URL } from '../support/environment';
 import { openScan, swipeLines, takePhoto } from '../support/scan';
+
+// One JPEG image is a valid Motion JPEG video.
+const CAMERA_VIDEO_PATH = path.resolve(`test-results/${API_PORT}/camera.mjpeg`);
+
+test.use({
+    launchOptions: {
+        ...LAUNCH_OPTIONS,
+        args: [...LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${CAMERA_VIDEO_PATH}`],
+    },
+});
+
+test.beforeAll('write the video of the fake camera', async ({ browser }) => {
+    const page = await browser.newPage({ viewport: { width: 360, height: 640 } });
+    // expo-camera mirrors a camera that reports no facing mode, so the image is mirrored too.
+    await page.setContent(`
+        <body style="display: grid; place-items: center; height: 100vh; margin: 0; background: #5b4636">
+            <img src="${buildBookPage().imageUri}" style="width: 84%; scale: -1 1; rotate: 1.5deg; box-shadow: 0 8px 24px #0008">
+        </body>`);
+    await page.screenshot({ path: CAMERA_VIDEO_PATH, type: 'jpeg' });
+    await page.close();
+});
 
 test('scan', async ({ page, context }) => {
     await context.grantPermissions(['camera']);
@@ -23,6 +47,9 @@ test('scan', async ({ page, context }) => {
         .getByRole('button', { name: /Walden/ })
         .click();
     await captureScreen(page, 'scan-lines');
+
+    await pressButton(page, 'Show lines as a list');
+    await captureScreen(page, 'scan-line-list');
 });
 
 for (const result of ['empty', 'failed']) {
