@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { playHaptic } from '@/services/haptics';
@@ -9,6 +9,9 @@ import { Box } from './Box';
 import { Icon, type LucideIcon } from './Icon';
 import { PressableBox } from './PressableBox';
 import { Text } from './Text';
+
+// In a narrower window, five enlarged labels touch each other.
+const MIN_WINDOW_WIDTH_FOR_SCALING = 360;
 
 interface BottomBarButtonProps {
     icon: LucideIcon;
@@ -29,6 +32,7 @@ export const BottomBarButton: FC<BottomBarButtonProps> = ({
     badgeCount = 0,
     isSelected = false,
 }) => {
+    const { width } = useWindowDimensions();
     const color = isSelected ? 'onSurface' : 'onSurfaceMuted';
     const indicatorStyle = useAnimatedStyle(() => ({
         opacity: withTiming(isSelected ? 1 : 0, { duration: 180 }),
@@ -83,6 +87,7 @@ export const BottomBarButton: FC<BottomBarButtonProps> = ({
                 color={color}
                 fontFamily={isSelected ? FONTS.sansSemiBold : FONTS.sansMedium}
                 numberOfLines={1}
+                allowFontScaling={width >= MIN_WINDOW_WIDTH_FOR_SCALING}
                 maxFontSizeMultiplier={1.2}
             >
                 {label}

@@ -26,11 +26,7 @@ interface ChartBarProps {
     maxHeight: number;
 }
 
-export const ChartBar: FC<ChartBarProps> = ({
-    column,
-    fraction,
-    maxHeight,
-}) => {
+export const ChartBar: FC<ChartBarProps> = ({ column, fraction, maxHeight }) => {
     const { colors } = useAppTheme();
     const animatedFraction = useAnimatedFraction(fraction);
     const heightStyle = useAnimatedStyle(() => ({

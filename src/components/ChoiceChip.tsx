@@ -43,6 +43,7 @@ export const ChoiceChip: FC<ChoiceChipProps> = ({
             showSelectedCheck={false}
             icon={icon && (() => <Icon icon={icon} size={14} color={text} />)}
             hitSlop={7}
+            maxFontSizeMultiplier={1.6}
             onPress={handlePress}
             style={{
                 maxWidth: '100%',

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/theme';
 
 import { Icon, type LucideIcon } from './Icon';
@@ -19,11 +20,20 @@ export const IconLabel: FC<IconLabelProps> = ({
     label,
     iconColor = 'onSurfaceMuted',
     variant = 'labelSmall',
-}) => (
-    <Row gap="xs" flexShrink={1}>
-        <Icon icon={icon} size={14} color={iconColor} />
-        <Text variant={variant} color="onSurfaceMuted" numberOfLines={1} flexShrink={1}>
-            {label}
-        </Text>
-    </Row>
-);
+}) => {
+    const lineCount = useIsLargeText() ? 2 : 1;
+    return (
+        <Row gap="xs" flexShrink={1}>
+            <Icon icon={icon} size={14} color={iconColor} />
+            <Text
+                variant={variant}
+                color="onSurfaceMuted"
+                numberOfLines={lineCount}
+                maxFontSizeMultiplier={1.6}
+                flexShrink={1}
+            >
+                {label}
+            </Text>
+        </Row>
+    );
+};

@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 // `trailing` moves to its own line if the text would be narrower than this.
 const MIN_TEXT_WIDTH = 116;
+const ICON_COLUMN_WIDTH = 32;
 const TONE_COLORS = {
     neutral: { background: 'surfaceVariant', title: 'onSurface' },
     accent: { background: 'accentContainer', title: 'accent' },
@@ -38,24 +39,22 @@ export const InlineBanner: FC<InlineBannerProps> = ({
             role={tone === 'error' ? 'alert' : 'status'}
             paddingLeft="l"
             paddingRight={trailing ? 's' : 'l'}
-            gap="m"
+            paddingVertical="s"
+            flexWrap="wrap"
+            justifyContent="flex-end"
+            columnGap="m"
             borderRadius="control"
             backgroundColor={colors.background}
         >
-            <Icon icon={icon} color={colors.title} />
             <Row
-                flex={1}
-                flexWrap="wrap"
-                justifyContent="flex-end"
-                columnGap="m"
-                paddingVertical="s"
+                flexGrow={1}
+                flexShrink={1}
+                flexBasis={ICON_COLUMN_WIDTH + MIN_TEXT_WIDTH * fontScale}
+                paddingVertical="xs"
+                gap="m"
             >
-                <Box
-                    flexGrow={1}
-                    flexShrink={1}
-                    flexBasis={MIN_TEXT_WIDTH * fontScale}
-                    paddingVertical="xs"
-                >
+                <Icon icon={icon} color={colors.title} />
+                <Box flex={1}>
                     <Text variant="labelMedium" color={colors.title}>
                         {title}
                     </Text>
@@ -65,8 +64,8 @@ export const InlineBanner: FC<InlineBannerProps> = ({
                         </Text>
                     ) : null}
                 </Box>
-                {trailing}
             </Row>
+            {trailing}
         </Row>
     );
 };

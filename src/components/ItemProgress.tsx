@@ -31,7 +31,7 @@ export const ItemProgress: FC<{ item: ItemSummary; barWidth?: number }> = ({
             {item.hasContent && !item.isRead && (
                 <Row gap="s">
                     <ProgressLine fraction={item.progress} width={barWidth} />
-                    <Text variant="labelSmall" color="onSurfaceMuted">
+                    <Text variant="labelSmall" color="onSurfaceMuted" maxFontSizeMultiplier={1.6}>
                         {formatPercent(item.progress)}
                         {totalTime && ` · ${totalTime}`}
                     </Text>

@@ -3,6 +3,7 @@ import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ItemSummary } from '@/services/database/itemRepository';
 import { getItemSource, getItemTitle, isLinkOnly } from '@/utils/itemLabels';
@@ -46,6 +47,8 @@ export const ItemRow: FC<ItemRowProps> = ({
 }) => {
     const { t } = useTranslation();
     const isNarrow = useIsNarrowLayout();
+    const isLargeText = useIsLargeText();
+    const titleLineCount = isNarrow ? 2 : 1;
     return (
         <Box justifyContent="center">
             <PressableBox
@@ -64,7 +67,7 @@ export const ItemRow: FC<ItemRowProps> = ({
                         <Text
                             variant="titleMedium"
                             color={item.status === 'fetching' ? 'onSurfaceVariant' : 'onSurface'}
-                            numberOfLines={isNarrow ? 2 : 1}
+                            numberOfLines={isLargeText ? titleLineCount + 1 : titleLineCount}
                             flexShrink={1}
                         >
                             {formattedTitle ?? getItemTitle(item)}

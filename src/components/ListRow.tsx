@@ -13,7 +13,8 @@ import { Text } from './Text';
 
 // `value` and `trailing` move to their own line if the text would be narrower than these widths.
 const MIN_LABEL_WIDTH = 56;
-const MIN_SUBTITLE_WIDTH = 104;
+const MIN_LABEL_WIDTH_BESIDE_VALUE = 82;
+const MIN_SUBTITLE_WIDTH = 108;
 
 export interface ListRowProps {
     icon: LucideIcon;
@@ -43,7 +44,8 @@ export const ListRow: FC<ListRowProps> = ({
     isDisabled,
 }) => {
     const { fontScale } = useWindowDimensions();
-    const minTextWidth = (subtitle ? MIN_SUBTITLE_WIDTH : MIN_LABEL_WIDTH) * fontScale;
+    const minLabelWidth = value ? MIN_LABEL_WIDTH_BESIDE_VALUE : MIN_LABEL_WIDTH;
+    const minTextWidth = (subtitle ? MIN_SUBTITLE_WIDTH : minLabelWidth) * fontScale;
     const color = isDestructive ? 'error' : 'onSurface';
     const content = (
         <Row
@@ -55,12 +57,7 @@ export const ListRow: FC<ListRowProps> = ({
         >
             <IconTile icon={icon} color={color} />
             <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="s">
-                <Box
-                    flexGrow={1}
-                    flexShrink={1}
-                    flexBasis={subtitle || trailing ? minTextWidth : 'auto'}
-                    paddingVertical="xs"
-                >
+                <Box flexGrow={1} flexShrink={1} flexBasis={minTextWidth} paddingVertical="xs">
                     <Text variant="listLabel" color={color}>
                         {label}
                     </Text>
@@ -79,7 +76,7 @@ export const ListRow: FC<ListRowProps> = ({
                         {value}
                     </Text>
                 ) : null}
-                {trailing}
+                {trailing ? <Box paddingVertical={subtitle ? 'xs' : 'none'}>{trailing}</Box> : null}
             </Row>
             {hasChevron && (
                 <Box style={{ marginLeft: -6 }}>

@@ -119,8 +119,8 @@ export const SheetSurface: FC<SheetSurfaceProps> = ({
                                 variant="titleLarge"
                                 role="heading"
                                 flex={1}
-                                numberOfLines={2}
-                                maxFontSizeMultiplier={1.4}
+                                numberOfLines={3}
+                                maxFontSizeMultiplier={1.7}
                             >
                                 {title}
                             </Text>

@@ -1,6 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 import { Box } from './Box';
 import { type CoverSource, ItemCover } from './ItemCover';
 import { Row } from './Row';
@@ -21,6 +23,7 @@ export const SourceLine: FC<SourceLineProps> = ({
     isOnFeatured,
 }) => {
     const { t } = useTranslation();
+    const extraLineCount = useIsLargeText() ? 1 : 0;
     const isLarge = size === 'large';
     const detail = [source.author, source.locationLabel].filter(Boolean).join(' · ');
     return (
@@ -30,7 +33,8 @@ export const SourceLine: FC<SourceLineProps> = ({
                 <Text
                     variant={isLarge ? 'titleMedium' : 'labelMedium'}
                     color={isOnFeatured ? 'onFeatured' : 'onSurface'}
-                    numberOfLines={maxTitleLineCount}
+                    numberOfLines={maxTitleLineCount + extraLineCount}
+                    maxFontSizeMultiplier={1.5}
                 >
                     {source.title || t('common.untitled')}
                 </Text>
@@ -38,7 +42,8 @@ export const SourceLine: FC<SourceLineProps> = ({
                     <Text
                         variant={isLarge ? 'bodySmall' : 'labelSmall'}
                         color={isOnFeatured ? 'onFeaturedMuted' : 'onSurfaceMuted'}
-                        numberOfLines={1}
+                        numberOfLines={1 + extraLineCount}
+                        maxFontSizeMultiplier={1.5}
                     >
                         {detail}
                     </Text>

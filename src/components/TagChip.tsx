@@ -24,7 +24,13 @@ export const TagChip: FC<{ name: string; onRemove: () => void }> = ({ name, onRe
             borderRadius="round"
             backgroundColor="surfaceVariant"
         >
-            <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1} flexShrink={1}>
+            <Text
+                variant="labelMedium"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                flexShrink={1}
+                maxFontSizeMultiplier={1.6}
+            >
                 #{name}
             </Text>
             <Icon icon={X} size={14} color="onSurfaceVariant" />

@@ -29,11 +29,19 @@ export const ToastMessage: FC<ToastContent> = ({ message, icon, isRaised, onUndo
             paddingHorizontal="l"
             gap="m"
             borderRadius="control"
+            borderWidth={1}
+            borderColor="featuredTrack"
             backgroundColor="featuredSurface"
             style={SHADOWS.level3}
         >
             {icon && <Icon icon={icon} size={18} color="onFeatured" />}
-            <Text color="onFeatured" flex={1} paddingVertical="m">
+            <Text
+                color="onFeatured"
+                flex={1}
+                minWidth={0}
+                paddingVertical="m"
+                maxFontSizeMultiplier={1.5}
+            >
                 {message}
             </Text>
             {onUndo && (
@@ -44,7 +52,7 @@ export const ToastMessage: FC<ToastContent> = ({ message, icon, isRaised, onUndo
                     alignItems="flex-end"
                     justifyContent="center"
                 >
-                    <Text variant="labelLarge" color="brand">
+                    <Text variant="labelLarge" color="brand" maxFontSizeMultiplier={1.5}>
                         {t('common.undo')}
                     </Text>
                 </PressableBox>

@@ -1,9 +1,9 @@
 import type { FC } from 'react';
-import { Platform } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { playHaptic } from '@/services/haptics';
-import { useAppTheme } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, useAppTheme } from '@/theme/theme';
 
 import { Box } from './Box';
 
@@ -20,23 +20,35 @@ export const ToggleSwitch: FC<ToggleSwitchProps> = ({ label, isOn, onChange }) =
         playHaptic('selection');
         onChange(value);
     };
-    // Outside iOS the native track is thinner than the thumb, so the Box draws a full one.
     return (
-        <Box
-            borderRadius="round"
-            backgroundColor={isOn ? 'primary' : 'outline'}
-            padding={Platform.OS === 'ios' ? 'none' : 'xs'}
-        >
-            <Switch
-                // The native switch ignores `aria-label`.
-                accessibilityLabel={label}
-                value={isOn}
-                onValueChange={handleChange}
-                hitSlop={12}
-                color={colors.onPrimary}
-                thumbColor={colors.onPrimary}
-                trackColor={{ true: colors.primary, false: colors.outline }}
+        <Box minHeight={MIN_TOUCH_SIZE} justifyContent="center">
+            {/* A native switch ignores hitSlop, so this takes the presses around it. */}
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={() => handleChange(!isOn)}
             />
+            {/* Outside iOS the native track is thinner than the thumb, so this draws a full one. */}
+            <Box
+                borderRadius="round"
+                backgroundColor={isOn ? 'primary' : 'outline'}
+                padding={Platform.OS === 'ios' ? 'none' : 'xs'}
+                style={styles.track}
+            >
+                <Switch
+                    // The native switch ignores `aria-label`.
+                    accessibilityLabel={label}
+                    value={isOn}
+                    onValueChange={handleChange}
+                    color={colors.onPrimary}
+                    thumbColor={colors.onPrimary}
+                    trackColor={{ true: colors.primary, false: colors.outline }}
+                />
+            </Box>
         </Box>
     );
 };
+
+// react-native-web supports 'box-none' only in a style sheet.
+const styles = StyleSheet.create({ track: { pointerEvents: 'box-none' } });

@@ -98,6 +98,14 @@ button:focus-visible {
     padding: 0;
 }
 
+/* Six 44-point targets leave no room for labels. Screen readers still announce them. */
+@media (width < 370px) {
+    .menu button {
+        gap: 0;
+        font-size: 0;
+    }
+}
+
 .swatch::before {
     content: '';
     width: 26px;

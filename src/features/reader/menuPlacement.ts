@@ -2,7 +2,7 @@ import type { MenuTarget } from '@reader/protocol/pageMessages';
 
 export const MENU_HEIGHT = 56;
 const MAX_MENU_WIDTH = 360;
-const MIN_EDGE_GAP = 2;
+const MIN_EDGE_GAP = 5;
 const ARROW_INSET = 24;
 const GAP_ABOVE = 16;
 // Android draws its selection handles below the text.

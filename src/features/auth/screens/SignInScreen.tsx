@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { ProviderSignIn } from '../components/ProviderSignIn';
@@ -29,6 +30,7 @@ export const SignInScreen: FC = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { height, fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrowLayout();
     const expiredEmail = useSessionStore((state) => state.expiredEmail);
     const [email, setEmail] = useState(expiredEmail ?? '');
     const codeRequest = useRequestCode();
@@ -56,7 +58,7 @@ export const SignInScreen: FC = () => {
                     {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <SignInIllustration />}
                     <Box alignItems="center" gap="xs">
                         <Text
-                            variant="displayMedium"
+                            variant={isNarrow ? 'headline' : 'displayMedium'}
                             role="heading"
                             textAlign="center"
                             maxFontSizeMultiplier={1.4}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components/Box';
 import { LegalLinks } from '@/components/LegalLinks';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { BenefitList } from './BenefitList';
 import { PaywallBar } from './PaywallBar';
@@ -17,6 +18,7 @@ interface PaywallLayoutProps extends PropsWithChildren {
 
 export const PaywallLayout: FC<PaywallLayoutProps> = ({ state, barAction, children }) => {
     const insets = useSafeAreaInsets();
+    const isNarrow = useIsNarrowLayout();
     return (
         <Box flex={1} backgroundColor="background">
             <PaywallBar>{barAction}</PaywallBar>
@@ -27,8 +29,10 @@ export const PaywallLayout: FC<PaywallLayoutProps> = ({ state, barAction, childr
                 <PaywallHeader state={state} />
                 <Box flexGrow={1} paddingHorizontal="xl" paddingTop="xxl" paddingBottom="s">
                     <Box flexGrow={1} gap="m">
-                        <BenefitList />
+                        {/* In a narrow layout, the benefits would push the plans off the screen. */}
+                        {!isNarrow && <BenefitList />}
                         {children}
+                        {isNarrow && <BenefitList />}
                     </Box>
                     <LegalLinks />
                 </Box>

@@ -23,7 +23,7 @@ export const NotionWorkspaceRow: FC<{ workspaceName: string }> = ({ workspaceNam
                 trailing={
                     <ActionButton
                         isCompact
-                        variant="text"
+                        variant="tonal"
                         label={texts.disconnect}
                         onPress={() => setIsConfirming(true)}
                     />

@@ -4,18 +4,18 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
-import { Box } from '@/components/Box';
+import { ActionFooter } from '@/components/ActionFooter';
 
 export const ExtensionSetup: FC = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
-        <Box flexGrow={1} justifyContent="flex-end">
+        <ActionFooter>
             <ActionButton
                 label={t('imports.createToken')}
                 icon={KeyRound}
                 onPress={() => navigation.navigate('ApiTokens')}
             />
-        </Box>
+        </ActionFooter>
     );
 };

@@ -4,7 +4,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
-import { Box } from '@/components/Box';
+import { ActionFooter } from '@/components/ActionFooter';
 import { InlineBanner } from '@/components/InlineBanner';
 import { ProgressLine } from '@/components/ProgressLine';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
@@ -21,7 +21,7 @@ export const FileUploadControl: FC<{ source: ImportSource }> = ({ source }) => {
     const { pickAndUploadFile, uploadFraction, error } = useImportUpload(source);
     const isUploading = uploadFraction !== null;
     return (
-        <Box flexGrow={1} justifyContent="flex-end" gap="m">
+        <ActionFooter>
             {error && (
                 <InlineBanner
                     icon={CircleAlert}
@@ -44,6 +44,6 @@ export const FileUploadControl: FC<{ source: ImportSource }> = ({ source }) => {
                 isDisabled={!isOnline}
                 onPress={() => runIfEntitled(pickAndUploadFile)}
             />
-        </Box>
+        </ActionFooter>
     );
 };

@@ -46,10 +46,10 @@ export const ImportGuideScreen: FC = () => {
                 <OfflineNotice />
                 {method.name === 'kindleSync' && <KindleSyncStatus />}
                 <Instructions methodName={method.name} />
-                {method.kind === 'file' && <FileUploadControl source={method.source} />}
                 {method.kind === 'token' && <TokenForm method={method} />}
-                {method.kind === 'extension' && <ExtensionSetup />}
             </ScrollBody>
+            {method.kind === 'file' && <FileUploadControl source={method.source} />}
+            {method.kind === 'extension' && <ExtensionSetup />}
         </Screen>
     );
 };

@@ -6,10 +6,11 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '@/components/Box';
 import { InlineBanner } from '@/components/InlineBanner';
 import { LabeledDivider } from '@/components/LabeledDivider';
 import { ModalSheet } from '@/components/ModalSheet';
-import { Row } from '@/components/Row';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AddOption } from './AddOption';
@@ -27,6 +28,7 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
+    const isLargeText = useIsLargeText();
     // It outlives the sheet, so that dismissing the sheet loses no typed text.
     const [draftLink, setDraftLink] = useState('');
 
@@ -50,9 +52,9 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
             )}
             <LinkForm initialText={draftLink} onChange={setDraftLink} onSubmit={handleSubmit} />
             <LabeledDivider label={t('library.add.or')} paddingVertical="xs" />
-            <Row gap="m" alignItems="stretch">
+            <Box flexDirection={isLargeText ? 'column' : 'row'} gap="m">
                 <AddOption
-                    layout="tile"
+                    layout={isLargeText ? 'row' : 'tile'}
                     icon={FileUp}
                     iconBackground="highlightBlue"
                     label={t('library.add.file')}
@@ -61,14 +63,14 @@ export const AddSheet: FC<AddSheetProps> = ({ isOpen, onSaveLink, onChooseFile, 
                     onPress={() => handleChoice(onChooseFile)}
                 />
                 <AddOption
-                    layout="tile"
+                    layout={isLargeText ? 'row' : 'tile'}
                     icon={ScanText}
                     iconBackground="highlightYellow"
                     label={t('library.add.scan')}
                     detail={t('library.add.scanDetail')}
                     onPress={() => handleChoice(() => navigation.navigate('Scan', {}))}
                 />
-            </Row>
+            </Box>
             <AddOption
                 layout="row"
                 icon={Download}

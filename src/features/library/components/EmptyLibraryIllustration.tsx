@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import Svg, { ClipPath, Circle, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { Box } from '@/components/Box';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useAppTheme } from '@/theme/theme';
 import tokens from '@/theme/tokens.json';
 
@@ -17,8 +18,9 @@ const TEXT_LINES = [
 /** A highlighted page between two books. */
 export const EmptyLibraryIllustration: FC = () => {
     const { colors } = useAppTheme();
+    const height = useIsNarrowLayout() ? 132 : 196;
     return (
-        <Box aria-hidden width="100%" maxWidth={300} height={196}>
+        <Box aria-hidden width="100%" maxWidth={300} height={height}>
             <Svg width="100%" height="100%" viewBox="0 0 300 196">
                 <Defs>
                     <ClipPath id="book">

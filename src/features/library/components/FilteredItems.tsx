@@ -63,17 +63,14 @@ export const FilteredItems: FC<{ onAdd: () => void }> = ({ onAdd }) => {
                 data={query.data}
                 keyExtractor={(item) => item.id}
                 renderItem={({ item }) => (
-                    <LibraryRow
-                        item={item}
-
-                        getActions={getActions}
-
-                        onOpenMenu={handleOpenMenu}
-                    />
+                    <LibraryRow item={item} getActions={getActions} onOpenMenu={handleOpenMenu} />
                 )}
                 onScrollBeginDrag={closeSwipedRow}
                 emptyView={
-                    <Box flexGrow={1} style={{ paddingBottom: bottomPadding }}>
+                    <Box
+                        flexGrow={1}
+                        style={{ paddingBottom: bottomPadding + ADD_BUTTON_CLEARANCE }}
+                    >
                         {emptyView}
                     </Box>
                 }

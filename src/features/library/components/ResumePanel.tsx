@@ -52,7 +52,7 @@ export const ResumePanel: FC = () => {
                     >
                         {getItemTitle(item)}
                     </Text>
-                    <Row gap="s" marginTop="xs">
+                    <Row gap="s" marginTop="xs" marginRight="s">
                         <Box
                             width={28}
                             height={28}
@@ -66,7 +66,12 @@ export const ResumePanel: FC = () => {
                         <Box flex={1} minWidth={24} maxWidth={64}>
                             <ProgressLine fraction={item.progress} isOnFeatured />
                         </Box>
-                        <Text variant="labelSmall" color="onFeaturedMuted" flexShrink={1}>
+                        <Text
+                            variant="labelSmall"
+                            color="onFeaturedMuted"
+                            flexShrink={1}
+                            maxFontSizeMultiplier={1.4}
+                        >
                             {formatPercent(item.progress)}
                             {time && ` · ${t('library.timeLeft', { time })}`}
                         </Text>

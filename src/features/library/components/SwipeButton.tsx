@@ -40,7 +40,7 @@ export const SwipeButton: FC<ItemAction & { name: SwipeActionName }> = ({
                 variant="labelSmall"
                 color={content}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
             >
                 {shortLabel}
             </Text>

@@ -1,6 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Box } from '@/components/Box';
@@ -14,8 +15,12 @@ import { getItemTitle } from '@/utils/itemLabels';
 
 import { countRemainingDays, type TrashEntry } from '../trashRepository';
 
+// The button moves to its own line if the source would be narrower than this.
+const MIN_SOURCE_WIDTH = 140;
+
 export const TrashCard: FC<{ entry: TrashEntry }> = ({ entry }) => {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
     const { mutate: restoreEntry } = useLocalMutation(
         (writer, { entity, id }: TrashEntry) =>
             writer.updateRecord(entity, id, { deletedAt: null }),
@@ -40,8 +45,8 @@ export const TrashCard: FC<{ entry: TrashEntry }> = ({ entry }) => {
                     {entry.text}
                 </Text>
             )}
-            <Row gap="m">
-                <Box flex={1}>
+            <Row flexWrap="wrap" justifyContent="flex-end" gap="m">
+                <Box flexGrow={1} flexShrink={1} flexBasis={MIN_SOURCE_WIDTH * fontScale}>
                     <SourceLine
                         source={source}
                         maxTitleLineCount={3}

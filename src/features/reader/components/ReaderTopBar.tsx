@@ -1,4 +1,5 @@
-import { type FC } from 'react';
+import type { FC } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { TopAppBar } from '@/components/TopAppBar';
@@ -7,7 +8,11 @@ import { listItemSummaries } from '@/services/database/itemRepository';
 
 import { ItemButtons } from './ItemButtons';
 
+// The padding and two buttons. The status is centered, so both sides leave this much.
+const SIDE_WIDTH = 104;
+
 export const ReaderTopBar: FC<{ itemId: string; status: string }> = ({ itemId, status }) => {
+    const { width } = useWindowDimensions();
     const summary = useLocalQuery({
         queryKey: ['readerItemSummary', itemId],
         tables: ['items', 'downloads'],
@@ -20,7 +25,7 @@ export const ReaderTopBar: FC<{ itemId: string; status: string }> = ({ itemId, s
                     variant="labelSmall"
                     color="onSurfaceMuted"
                     numberOfLines={1}
-                    maxWidth={130}
+                    maxWidth={width - 2 * SIDE_WIDTH}
                     maxFontSizeMultiplier={1.2}
                 >
                     {status}

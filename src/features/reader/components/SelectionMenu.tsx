@@ -52,7 +52,6 @@ export const SelectionMenu: FC<SelectionMenuProps> = ({
                     onPress={() => onColorSelect(color)}
                     width={MIN_TOUCH_SIZE}
                     height="100%"
-                    flexShrink={1}
                     alignItems="center"
                     justifyContent="center"
                 >
@@ -71,7 +70,7 @@ export const SelectionMenu: FC<SelectionMenuProps> = ({
                     </Box>
                 </PressableBox>
             ))}
-            <Box width={1} height={28} marginLeft="xs" backgroundColor="featuredTrack" />
+            <Box width={1} height={28} backgroundColor="featuredTrack" />
             <MenuButton icon={MessageSquareText} label={t('reader.menu.note')} onPress={onNote} />
             <MenuButton icon={Copy} label={t('reader.menu.copy')} onPress={onCopy} />
         </Row>

@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FONTS } from '@/theme/typography';
 
 import { MarkedText } from './MarkedText';
@@ -16,8 +17,14 @@ export const SourceCaption: FC<SourceCaptionProps> = ({
     terms = [],
 }) => {
     const { t } = useTranslation();
+    const lineCount = useIsLargeText() ? 2 : 1;
     return (
-        <Text variant="labelSmall" color="onSurfaceMuted" fontFamily={FONTS.sans} numberOfLines={1}>
+        <Text
+            variant="labelSmall"
+            color="onSurfaceMuted"
+            fontFamily={FONTS.sans}
+            numberOfLines={lineCount}
+        >
             <Text variant="labelSmall" color="onSurfaceVariant" fontFamily={FONTS.sansSemiBold}>
                 <MarkedText text={author} terms={terms} />
             </Text>

@@ -23,7 +23,13 @@ export const ReminderTimeForm: FC<ReminderTimeFormProps> = ({ initialTime, onSav
         <>
             <Text color="onSurfaceVariant">{t('settings.review.timeHint')}</Text>
             <TimePicker label={t('settings.review.timeOfDay')} time={time} onChange={setTime} />
-            <Row flexWrap="wrap" justifyContent="space-between" rowGap="m" paddingBottom="s">
+            <Row
+                flexWrap="wrap"
+                justifyContent="center"
+                columnGap="xs"
+                rowGap="m"
+                paddingBottom="s"
+            >
                 {PRESET_TIMES.map((presetTime) => (
                     <ChoiceChip
                         key={presetTime}

@@ -20,10 +20,15 @@ export const ReadingTimeSummary: FC<{ summary: ReadingSummary }> = ({ summary })
         <Row gap="l" flexWrap="wrap">
             <Box accessible role="img" aria-label={t('stats.daysRead', { readDayCount, dayCount })}>
                 <ProgressRing diameter={104} fraction={readDayCount / dayCount}>
-                    <Text variant="headline" color="onFeatured" maxFontSizeMultiplier={1.1}>
+                    <Text variant="headline" color="onFeatured" allowFontScaling={false}>
                         {readDayCount}
                     </Text>
-                    <Text variant="labelSmall" color="onFeaturedMuted" maxFontSizeMultiplier={1.1}>
+                    <Text
+                        variant="labelSmall"
+                        color="onFeaturedMuted"
+                        marginBottom="xs"
+                        allowFontScaling={false}
+                    >
                         {t('stats.ofDays', { count: dayCount })}
                     </Text>
                 </ProgressRing>

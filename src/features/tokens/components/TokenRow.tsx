@@ -35,7 +35,7 @@ export const TokenRow: FC<{ token: ApiToken; isOnline: boolean }> = ({ token, is
                 trailing={
                     <ActionButton
                         isCompact
-                        variant="text"
+                        variant="tonal"
                         label={t('tokens.revoke.label')}
                         accessibilityLabel={t('tokens.revoke.labelWithName', { name })}
                         isDisabled={!isOnline}

@@ -29,6 +29,13 @@ it('shows when a token was last used', async () => {
     expect(await screen.findByText('Last used Mar 4, 2020')).toBeOnTheScreen();
 });
 
+it('says that the server is unreachable when the tokens do not load', async () => {
+    mockApi({});
+    await renderScreen(ApiTokensScreen);
+
+    expect(await screen.findByText(/Couldn’t reach Margent/)).toBeOnTheScreen();
+});
+
 it('copies the secret of a new token', async () => {
     mockApi({ ...LIST_ROUTE, 'POST /tokens': { body: { ...TOKEN, secret: 'mgt_secret' } } });
     const user = await submitTokenName('Chrome');

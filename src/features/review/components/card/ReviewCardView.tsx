@@ -8,12 +8,16 @@ import { SourceLine } from '@/components/SourceLine';
 import { SurfacePanel } from '@/components/SurfacePanel';
 import { TagList } from '@/components/TagList';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { SourcedHighlight } from '@/services/database/highlightRepository';
 
 import { CardActionRow } from './CardActionRow';
 import { CardQuote } from './CardQuote';
 import type { CardSheetName } from './CardSheets';
 import type { RecallPhase } from '../../hooks/useRecall';
+
+const REGULAR_LAYOUT = { padding: 'xxl', gap: 'xl', sourceSize: 'large' } as const;
+const COMPACT_LAYOUT = { padding: 'l', gap: 'm', sourceSize: 'small' } as const;
 
 interface ReviewCardViewProps {
     highlight: SourcedHighlight;
@@ -30,6 +34,7 @@ export const ReviewCardView: FC<ReviewCardViewProps> = ({
     onOpenSheet,
 }) => {
     const { t } = useTranslation();
+    const { padding, gap, sourceSize } = useIsNarrowLayout() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
     const isHidden = recallPhase === 'hidden';
     return (
         <SurfacePanel flex={1} padding="none" borderRadius="featured" overflow="hidden">
@@ -40,9 +45,9 @@ export const ReviewCardView: FC<ReviewCardViewProps> = ({
                     onPress={isHidden ? onReveal : undefined}
                     style={{ flexGrow: 1 }}
                 >
-                    <Box flexGrow={1} padding="xxl" paddingBottom="l" gap="xl">
-                        <SourceLine source={highlight} size="large" />
-                        <Box flexGrow={1} justifyContent="center" gap="xl">
+                    <Box flexGrow={1} padding={padding} paddingBottom="l" gap={gap}>
+                        <SourceLine source={highlight} size={sourceSize} />
+                        <Box flexGrow={1} justifyContent="center" gap={gap}>
                             <CardQuote highlight={highlight} recallPhase={recallPhase} />
                             {/* A note often paraphrases the hidden words. */}
                             {highlight.note !== '' && (

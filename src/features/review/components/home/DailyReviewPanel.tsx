@@ -17,14 +17,22 @@ import { estimateReviewMinutes } from '../../sessionSummary';
 import { RingFigure } from '../RingFigure';
 
 const MIN_REGULAR_WINDOW_WIDTH = 384;
-const REGULAR_LAYOUT = { ringDiameter: 132, maxCoverCount: 4 };
-const COMPACT_LAYOUT = { ringDiameter: 104, maxCoverCount: 3 };
+const REGULAR_LAYOUT = {
+    ringDiameter: 132,
+    numeralVariant: 'displayLarge',
+    maxCoverCount: 4,
+} as const;
+const COMPACT_LAYOUT = {
+    ringDiameter: 104,
+    numeralVariant: 'displayMedium',
+    maxCoverCount: 3,
+} as const;
 
 export const DailyReviewPanel: FC<{ overview: ReviewOverview }> = ({ overview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { width, fontScale } = useWindowDimensions();
-    const { ringDiameter, maxCoverCount } =
+    const { ringDiameter, numeralVariant, maxCoverCount } =
         width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
     const { queue, gradedCount } = overview;
@@ -38,6 +46,7 @@ export const DailyReviewPanel: FC<{ overview: ReviewOverview }> = ({ overview })
                 <ProgressRing fraction={gradedCount / totalCount} diameter={ringDiameter}>
                     <RingFigure
                         value={queue.length}
+                        numeralVariant={numeralVariant}
                         unit={t('review.home.cardsDue', { count: queue.length })}
                     />
                 </ProgressRing>

@@ -33,7 +33,12 @@ export const FinishedQueueView: FC<{ overview: ReviewOverview }> = ({ overview }
         <Box alignItems="center" paddingTop="xl" paddingBottom="m" gap="m">
             <CardStackIllustration icon={Check} />
             <Box gap="xs">
-                <Text variant="headline" role="heading" textAlign="center">
+                <Text
+                    variant="headline"
+                    role="heading"
+                    textAlign="center"
+                    maxFontSizeMultiplier={1.4}
+                >
                     {t(`review.home.${reason}.title`)}
                 </Text>
                 <Text color="onSurfaceVariant" textAlign="center">
@@ -58,26 +63,34 @@ export const FinishedQueueView: FC<{ overview: ReviewOverview }> = ({ overview }
                     </Text>
                 </Row>
             )}
-            <Row alignSelf="stretch" flexWrap="wrap" justifyContent="center" gap="s" marginTop="xs">
-                {reason === 'quotaMet' && (
-                    <ActionButton
-                        isCompact
-                        label={t('review.home.reviewMore')}
-                        icon={Layers}
-                        onPress={() =>
-                            navigation.navigate('ReviewSession', { highlightIds: dueCardIds })
-                        }
-                    />
-                )}
-                <ActionButton
-                    isCompact
-                    variant="outlined"
-                    label={t('review.practice.title')}
-                    icon={Shuffle}
-                    onPress={() => navigation.navigate('Practice')}
-                />
+            <Box alignSelf="stretch" gap="s" marginTop="xs">
+                <Row flexWrap="wrap" gap="s">
+                    {reason === 'quotaMet' && (
+                        <Box flexGrow={1}>
+                            <ActionButton
+                                isCompact
+                                label={t('review.home.reviewMore')}
+                                icon={Layers}
+                                onPress={() =>
+                                    navigation.navigate('ReviewSession', {
+                                        highlightIds: dueCardIds,
+                                    })
+                                }
+                            />
+                        </Box>
+                    )}
+                    <Box flexGrow={1}>
+                        <ActionButton
+                            isCompact
+                            variant="outlined"
+                            label={t('review.practice.title')}
+                            icon={Shuffle}
+                            onPress={() => navigation.navigate('Practice')}
+                        />
+                    </Box>
+                </Row>
                 <NewHighlightsButton highlightIds={unstartedCardIds} />
-            </Row>
+            </Box>
         </Box>
     );
 };

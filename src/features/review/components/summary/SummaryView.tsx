@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { ActionFooter } from '@/components/ActionFooter';
 import { Box } from '@/components/Box';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
-import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useToday } from '@/hooks/useToday';
 import { formatLongDate } from '@/i18n/formatDate';
@@ -35,7 +35,6 @@ export const SummaryView: FC<SummaryViewProps> = ({ grades, streak, isPractice, 
     const navigation = useNavigation();
     const today = useToday();
     const isNarrow = useIsNarrowLayout();
-    const paddingBottom = useBottomPadding();
     const { data: overview } = useReviewOverview();
     const title = t(isPractice ? 'review.summary.practiceTitle' : 'review.summary.reviewTitle');
 
@@ -71,12 +70,12 @@ export const SummaryView: FC<SummaryViewProps> = ({ grades, streak, isPractice, 
                     tomorrowCount={overview?.forecast[0]?.cardCount}
                 />
             </ScrollBody>
-            <Box paddingHorizontal="xl" paddingTop="s" gap="s" style={{ paddingBottom }}>
+            <ActionFooter>
                 {overview?.queue.length === 0 && (
                     <NewHighlightsButton highlightIds={overview.unstartedCardIds} />
                 )}
                 <ActionButton label={t('common.done')} onPress={navigation.goBack} />
-            </Box>
+            </ActionFooter>
         </Screen>
     );
 };
