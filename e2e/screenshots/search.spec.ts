@@ -52,6 +52,12 @@ test('meaning search', async ({ page }) => {
     await submitQuery(page, 'novels and literature');
     await captureWithText(page, 'search-meaning', 'Closest first');
 
+    await submitQuery(page, 'printer cartridges');
+    await captureWithText(page, 'search-meaning-no-results', 'No results');
+
+    await pressButton(page, 'Show looser matches');
+    await captureWithText(page, 'search-meaning-weak-matches', /^Looser matches/);
+
     const json = { highlights: [], items: [], isIndexComplete: false };
     await page.route(/\/search\?/, (route) => route.fulfill({ json }));
     await submitQuery(page, 'sailing');

@@ -9,8 +9,8 @@ from margent.search.embedder import FloatArray, normalize_vectors
 
 MIN_CLUSTER_SIZE = 3
 # The mean cosine similarity of two members. Unrelated passages have about 0.05.
-MIN_COHESION = 0.15
-MIN_CENTROID_SIMILARITY = 0.35
+MIN_COHESION = 0.27
+MIN_CENTROID_SIMILARITY = 0.45
 CLUSTER_COUNT_FACTOR = 1.7
 MIN_MEAN_CLUSTER_SIZE = 4
 # Ward's method takes quadratic time, so it runs on a sample, which the other vectors then join.

@@ -8,6 +8,7 @@ from typing import Protocol
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
+from margent.search.phrases import list_phrase_keys
 from margent.search.text import split_words
 
 DATA_DIRECTORY = Path(__file__).with_name("data")
@@ -20,6 +21,10 @@ class Embedder(Protocol):
     """Changing it makes the workers index every library again."""
     dimension_count: int
 
+    def split_terms(self, text: str) -> list[str]:
+        """Return the distinct words of `text`, then its known phrases, which count as words."""
+        ...
+
     def embed_texts(self, texts: Sequence[str]) -> FloatArray:
         """Return a unit row for each of `texts`, or a zero row if it has no known word."""
         ...
@@ -29,14 +34,14 @@ class Embedder(Protocol):
         ...
 
     def get_word_weights(self, words: Sequence[str]) -> FloatArray:
-        """Return how specific each word is: 0 if unknown, 0.03 for "the", 11 for "zebra"."""
+        """Return how specific each word is: 0 if unknown, 0.04 for "the", 9 for "zebra"."""
         ...
 
 
 class WordVectorEmbedder:
-    """Embeds a text as the weighted sum of the vectors of its words."""
+    """Embeds a text as the weighted sum of the vectors of its words and known phrases."""
 
-    model_id = "en_core_web_lg-3.8.0/1"
+    model_id = "en_core_web_lg-3.8.0/2"
 
     def __init__(self, table_path: Path) -> None:
         # Row 0 is a row of zeros for unknown words.
@@ -47,9 +52,14 @@ class WordVectorEmbedder:
         self._row_indexes = {word: index for index, word in enumerate(words, start=1)}
         self.dimension_count = int(self._directions.shape[1])
 
+    def split_terms(self, text: str) -> list[str]:
+        words = split_words(text)
+        phrase_keys = [key for key in list_phrase_keys(words) if key in self._row_indexes]
+        return list(dict.fromkeys(words + phrase_keys))
+
     def embed_texts(self, texts: Sequence[str]) -> FloatArray:
         sums = np.zeros((len(texts), self.dimension_count), np.float32)
-        for index, words in enumerate(map(split_words, texts)):
+        for index, words in enumerate(map(self.split_terms, texts)):
             sums[index] = self.get_word_weights(words) @ self.embed_words(words)
         return normalize_vectors(sums)
 

@@ -13,18 +13,20 @@ from margent.search.vector_store import PassageScope, decode_embeddings, load_pa
 CANDIDATE_COUNT = 100
 
 
-def find_similar_passages(scope: PassageScope, query_text: str) -> list[Passage]:
+def find_similar_passages(
+    scope: PassageScope, query_text: str, *, include_weak_matches: bool = False
+) -> list[Passage]:
     """Return the passages in `scope` that are relevant to `query_text`, best first."""
     query = MeaningQuery(get_embedder(), query_text)
-    matrix = load_embedding_matrix(scope)
-    candidate_ids = matrix.find_nearest_ids(query.vector, CANDIDATE_COUNT)
+    candidate_ids = load_embedding_matrix(scope).find_nearest_ids(query.vector, CANDIDATE_COUNT)
     if query.unknown_words:
         candidate_ids += _find_literal_match_ids(scope, query.unknown_words)
 
     passages = load_passages(candidate_ids)
     texts = [passage.text for passage in passages]
     vectors = decode_embeddings([passage.embedding for passage in passages])
-    return [passages[index] for index in query.rank_texts(texts, vectors, len(matrix.rows))]
+    indexes = query.rank_texts(texts, vectors, include_weak_matches=include_weak_matches)
+    return [passages[index] for index in indexes]
 
 
 def _find_literal_match_ids(scope: PassageScope, words: list[str]) -> list[int]:

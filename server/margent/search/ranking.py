@@ -6,54 +6,79 @@ import numpy as np
 
 from margent.search.embedder import Embedder, FloatArray
 from margent.search.relatedness import is_query_related
-from margent.search.text import split_words
 
 MAX_QUERY_WORD_COUNT = 40
 # The share of a score that comes from word-to-word matches; the rest is whole-text similarity.
 WORD_MATCH_SHARE = 0.25
 MAX_UNKNOWN_WORD_WEIGHT = 10
-MIN_SCORE = 0.12
+MIN_DISTINCTIVE_UNKNOWN_WEIGHT = 6
 MIN_SHARE_OF_BEST_SCORE = 0.45
+MIN_LITERAL_WEIGHT_SHARE = 0.8
 
 
 class MeaningQuery:
     """Words that `embedder` knows match by meaning, and the others match literally."""
 
     def __init__(self, embedder: Embedder, text: str) -> None:
-        words = list(dict.fromkeys(split_words(text)))[:MAX_QUERY_WORD_COUNT]
+        words = embedder.split_terms(text)[:MAX_QUERY_WORD_COUNT]
         weights = dict(zip(words, embedder.get_word_weights(words), strict=True))
         self.known_words = [word for word in words if weights[word] > 0]
         self.unknown_words = [word for word in words if weights[word] == 0]
-        self.vector: FloatArray = embedder.embed_texts([" ".join(words)])[0]
+        self.vector: FloatArray = embedder.embed_texts([text])[0]
         self._embedder = embedder
         self._known_weights = embedder.get_word_weights(self.known_words)
+        # A short unknown word, such as a digit, occurs in many texts by chance.
+        self._weights = {
+            word: float(weight) or min(len(word), MAX_UNKNOWN_WORD_WEIGHT)
+            for word, weight in weights.items()
+        }
+        self._total_weight = self._sum_weights(words)
 
     def rank_texts(
-        self, texts: Sequence[str], vectors: FloatArray, passage_count: int
+        self, texts: Sequence[str], vectors: FloatArray, *, include_weak_matches: bool
     ) -> list[int]:
-        """Return the indexes of the relevant `texts`, best first; none for an unrelated query.
+        """Return the indexes of the relevant `texts`, best first.
 
-        `texts` are the best candidates among `passage_count` passages.
+        An unrelated query has none, unless `include_weak_matches` is true.
         """
         scores = self.score_texts(texts, vectors).clip(min=0)
-        if not is_query_related(scores, self._known_weights, passage_count):
-            return []
-        cutoff = max(MIN_SCORE, MIN_SHARE_OF_BEST_SCORE * scores.max())
-        return [int(index) for index in np.argsort(-scores, stable=True) if scores[index] >= cutoff]
+        order = np.argsort(-scores, stable=True)
+        cutoff = MIN_SHARE_OF_BEST_SCORE * scores.max(initial=0)
+        indexes = [int(index) for index in order if scores[index] > cutoff]
+        # The meaning of "what is xyzzy" is mostly in the word that has no vector.
+        known_vector = self.vector * self._known_weights.sum() / (self._total_weight or 1)
+        has_results = (
+            include_weak_matches
+            or is_query_related(known_vector, self._total_weight, vectors[order], scores[order])
+            or any(self._matches_literally(texts[index]) for index in indexes)
+        )
+        return indexes if has_results else []
 
     def score_texts(self, texts: Sequence[str], vectors: FloatArray) -> FloatArray:
         """Return a score of at most 1 for each of `texts`, whose embeddings are `vectors`."""
-        word_lists = [split_words(text) for text in texts]
-        total_weight = float(self._known_weights.sum())
-        scores = (1 - WORD_MATCH_SHARE) * total_weight * (vectors @ self.vector)
+        word_lists = [self._embedder.split_terms(text) for text in texts]
+        scores = (1 - WORD_MATCH_SHARE) * self._known_weights.sum() * (vectors @ self.vector)
         scores += WORD_MATCH_SHARE * self._match_known_words(word_lists) @ self._known_weights
-        joined_texts = [" ".join(words) for words in word_lists]
-        for word in self.unknown_words:
-            # A short word, such as a digit, occurs in many texts by chance.
-            weight = min(len(word), MAX_UNKNOWN_WORD_WEIGHT)
-            scores += weight * np.array([word in text for text in joined_texts])
-            total_weight += weight
-        return np.asarray(scores / (total_weight or 1), np.float32)
+        scores += [self._sum_weights(self._find_unknown_words(words)) for words in word_lists]
+        return np.asarray(scores / (self._total_weight or 1), np.float32)
+
+    def _matches_literally(self, text: str) -> bool:
+        """Return whether `text` has nearly the whole query, or a name or foreign word of it."""
+        words = self._embedder.split_terms(text)
+        known_weight = self._sum_weights([word for word in self.known_words if word in words])
+        unknown_weight = self._sum_weights(self._find_unknown_words(words))
+        return (
+            known_weight + unknown_weight >= MIN_LITERAL_WEIGHT_SHARE * self._total_weight
+            or unknown_weight >= MIN_DISTINCTIVE_UNKNOWN_WEIGHT
+        )
+
+    def _find_unknown_words(self, words: list[str]) -> list[str]:
+        """Match substrings of `words`, because some languages have no spaces between words."""
+        text = " ".join(words)
+        return [word for word in self.unknown_words if word in text]
+
+    def _sum_weights(self, query_words: list[str]) -> float:
+        return sum(self._weights[word] for word in query_words)
 
     def _match_known_words(self, word_lists: list[list[str]]) -> FloatArray:
         """Return, for each text and known query word, the similarity of the closest word."""

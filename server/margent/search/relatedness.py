@@ -2,31 +2,28 @@
 
 import numpy as np
 
-from margent.search.embedder import FloatArray
+from margent.search.embedder import FloatArray, normalize_vectors
 
-CERTAINLY_RELATED_SCORE = 0.4
-TOP_SCORE_COUNT = 3
-# Chance scores rise with word weight, because rare words resemble each other more than common
-# words do, and with each tenfold increase in the number of passages.
-CHANCE_SCORE_PER_WEIGHT = 0.014
-CHANCE_SCORE_PER_TENFOLD_SIZE = 0.08
-REFERENCE_PASSAGE_COUNT = 25
-# Above this size, a still higher threshold would hide too many relevant results.
-MAX_PASSAGE_COUNT = 1000
-MIN_BEST_SCORE_MARGIN = 0.09
+CENTROID_PASSAGE_COUNT = 5
+# The score at this rank estimates what chance gives for the query in a library of this size.
+CHANCE_RANK = 10
+# Specific words resemble each other more than general ones do, so the margin grows with weight.
+BASE_MARGIN = 0.1
+MARGIN_PER_LOG_WEIGHT = 0.08
+# In a library with many passages on the subject, the score at CHANCE_RANK is no chance score.
+CERTAINLY_RELATED_SIMILARITY = 0.62
 
 
-def is_query_related(scores: FloatArray, word_weights: FloatArray, passage_count: int) -> bool:
-    """Judge the best `scores` among `passage_count` passages, for a query with `word_weights`."""
-    best_score = scores.max(initial=0)
-    if best_score >= CERTAINLY_RELATED_SCORE or len(word_weights) == 0:
-        return bool(best_score > 0)
+def is_query_related(
+    query_vector: FloatArray, query_weight: float, vectors: FloatArray, scores: FloatArray
+) -> bool:
+    """Judge the passages that have `vectors` and `scores`, which are sorted best first.
 
-    chance_score = CHANCE_SCORE_PER_WEIGHT * np.average(word_weights, weights=word_weights)
-    relative_size = np.clip(passage_count, 1, MAX_PASSAGE_COUNT) / REFERENCE_PASSAGE_COUNT
-    size_margin = CHANCE_SCORE_PER_TENFOLD_SIZE * np.log10(relative_size)
-    mean_top_score = np.sort(scores)[-TOP_SCORE_COUNT:].sum() / TOP_SCORE_COUNT
-    return bool(
-        best_score >= chance_score + MIN_BEST_SCORE_MARGIN
-        and mean_top_score >= chance_score + size_margin
-    )
+    Passages on the query's subject have it in common, so their centroid is nearer to the query
+    than each of them is. Passages that match by chance have little in common.
+    """
+    weights = np.square(scores[:CENTROID_PASSAGE_COUNT])
+    similarity = normalize_vectors(weights @ vectors[:CENTROID_PASSAGE_COUNT]) @ query_vector
+    chance_score = scores[CHANCE_RANK - 1] if len(scores) >= CHANCE_RANK else 0
+    margin = BASE_MARGIN + MARGIN_PER_LOG_WEIGHT * np.log1p(query_weight)
+    return bool(similarity >= min(chance_score + margin, CERTAINLY_RELATED_SIMILARITY))

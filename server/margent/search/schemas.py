@@ -20,6 +20,8 @@ class SearchQuery(RequestSchema):
     mode: Literal["keyword", "meaning"] = "keyword"
     limit: int = Field(default=20, ge=1, le=MAX_RESULT_COUNT)
     """The most highlights, and the most items, to return."""
+    include_weak_matches: bool = False
+    """In meaning mode, return the closest records even if the query seems unrelated to them."""
 
 
 class HighlightMatch(HighlightResponse):

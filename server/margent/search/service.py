@@ -24,8 +24,12 @@ def search_library(user: User, query: SearchQuery) -> SearchResponse:
     item_scope = PassageScope(user.id, ("heading", "annotation", "content"))
     if query.mode == "meaning":
         require_entitlement(user)
-        highlight_passages = find_similar_passages(highlight_scope, query.query)
-        item_passages = find_similar_passages(item_scope, query.query)
+        highlight_passages, item_passages = (
+            find_similar_passages(
+                scope, query.query, include_weak_matches=query.include_weak_matches
+            )
+            for scope in (highlight_scope, item_scope)
+        )
     else:
         highlight_passages = find_keyword_passages(Highlight, highlight_scope, query.query)
         item_passages = find_keyword_passages(Item, item_scope, query.query)

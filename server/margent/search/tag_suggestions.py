@@ -19,7 +19,7 @@ from margent.search.vector_store import PassageScope, decode_embeddings
 GENERAL_TAG_NAMES = (DATA_DIRECTORY / "general_tags.txt").read_text("utf-8").split()
 MAX_SUGGESTION_COUNT = 5
 MAX_GENERAL_SUGGESTION_COUNT = 3
-MIN_SIMILARITY = 0.25
+MIN_SIMILARITY = 0.34
 MIN_SHARE_OF_BEST_SIMILARITY = 0.8
 MAX_EXAMPLE_COUNT = 5000
 

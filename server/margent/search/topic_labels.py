@@ -11,12 +11,12 @@ from margent.search.tag_suggestions import GENERAL_TAG_NAMES
 from margent.search.text import split_words
 
 SUBJECTS = GENERAL_TAG_NAMES + (DATA_DIRECTORY / "topic_subjects.txt").read_text("utf-8").split()
-MIN_SUBJECT_SIMILARITY = 0.35
-MIN_SPECIALIZED_WORD_SIMILARITY = 0.55
-MIN_SPECIALIZED_WORD_WEIGHT = 9
+MIN_SUBJECT_SIMILARITY = 0.42
+MIN_SPECIALIZED_WORD_SIMILARITY = 0.65
+MIN_SPECIALIZED_WORD_WEIGHT = 7
 LABEL_WORD_COUNT = 2
 KEYWORD_COUNT = 8
-MIN_KEYWORD_WEIGHT = 3
+MIN_KEYWORD_WEIGHT = 2.5
 STEM_LENGTH = 4
 
 
@@ -36,13 +36,15 @@ def select_keywords(texts: Iterable[str], centroid: FloatArray) -> list[str]:
 def select_label_words(
     centroid: FloatArray, keywords: list[str], used_words: set[str]
 ) -> list[str]:
-    """Return the nearest subjects that are not in `used_words`, or else specialized `keywords`.
+    """Return the nearest subjects, or else specialized `keywords`, except `used_words`.
 
     The result is empty for a cluster that no word describes well.
     """
     subjects = [subject for subject in SUBJECTS if subject not in used_words]
     is_specialized = get_embedder().get_word_weights(keywords) >= MIN_SPECIALIZED_WORD_WEIGHT
-    specialized_words = list(compress(keywords, is_specialized))
+    specialized_words = [
+        word for word in compress(keywords, is_specialized) if word not in used_words
+    ]
     near_subjects = _list_near_words(subjects, centroid, MIN_SUBJECT_SIMILARITY)
     near_keywords = _list_near_words(specialized_words, centroid, MIN_SPECIALIZED_WORD_SIMILARITY)
     return _remove_repeated_stems(near_subjects or near_keywords)[:LABEL_WORD_COUNT]

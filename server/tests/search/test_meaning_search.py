@@ -33,6 +33,34 @@ def test_unrelated_query_has_no_results(client, query):
     assert (results["highlights"], results["items"]) == ([], [])
 
 
+def test_weak_matches_are_returned_on_request(client):
+    query = {"query": "espresso machines", "mode": "meaning"}
+
+    default_response = client.get("/search", query_string=query)
+    weak_response = client.get("/search", query_string={**query, "includeWeakMatches": True})
+
+    assert default_response.json["highlights"] == []
+    assert weak_response.json["highlights"][0]["text"] in SLEEP_TEXTS
+
+
+def test_phrase_matches_its_subject_before_its_words(client, user):
+    create_highlight(user, text="She darned the worn heel of a gray sock.")
+
+    assert find_highlight_texts(client, "black holes", "meaning")[0] in ASTRONOMY_TEXTS
+
+
+def test_passing_mention_in_a_long_highlight_is_found(client, user):
+    highlight = create_highlight(user, text=" ".join([*ASTRONOMY_TEXTS, "He wore a hat."]))
+
+    assert find_highlight_texts(client, "hat", "meaning") == [highlight.text]
+
+
+def test_subject_of_most_of_the_library_has_results(client, user):
+    create_highlights(user, [f"{text} ({index})" for text in SLEEP_TEXTS for index in range(5)])
+
+    assert len(find_highlight_texts(client, "insomnia", "meaning")) == 20
+
+
 @pytest.mark.parametrize(
     ("query", "text"),
     [

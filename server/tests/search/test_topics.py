@@ -1,3 +1,5 @@
+from margent.search.embedder import get_embedder
+from margent.search.topic_labels import SUBJECTS, select_label_words
 from tests.support.factories import create_highlight, create_item
 from tests.support.search import (
     ASTRONOMY_TEXTS,
@@ -61,3 +63,10 @@ def test_small_library_is_reported(client, user):
     create_highlights(user, SLEEP_TEXTS)
 
     assert client.get("/topics").json == {"topics": [], "isLibraryTooSmall": True}
+
+
+def test_specialized_word_labels_only_one_topic():
+    [centroid] = get_embedder().embed_texts(["origami"])
+
+    assert select_label_words(centroid, ["origami"], used_words=set(SUBJECTS)) == ["origami"]
+    assert select_label_words(centroid, ["origami"], used_words={*SUBJECTS, "origami"}) == []

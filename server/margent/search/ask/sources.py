@@ -21,7 +21,7 @@ MAX_SOURCE_COUNT = 8
 # Shorter content is usually a heading or a caption.
 MIN_CONTENT_LENGTH = 40
 # A lowercase word with a lower weight is an ordinary word, even if it is also an author's surname.
-MIN_SURNAME_WEIGHT = 9
+MIN_SURNAME_WEIGHT = 6
 # Words that frame a question and say nothing about its subject.
 FRAMING_WORDS = frozenset(
     split_words("""a about according an and any anything are article author book can could did do

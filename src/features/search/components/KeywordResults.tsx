@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PanelSkeleton } from '@/components/PanelSkeleton';
 import { QueryView } from '@/components/QueryView';
@@ -13,10 +14,15 @@ import { buildItemSection, type ResultSection, type SectionName } from '../resul
 
 /** Matches in the local database, followed by the server's matches in the full text of items. */
 export const KeywordResults: FC<{ search: SearchState }> = ({ search }) => {
+    const { t } = useTranslation();
     const queryText = search.text.trim();
     const localQuery = useKeywordSearch(queryText);
     const serverQuery = useServerSearch(queryText, 'keyword');
     const serverItems = serverQuery.isPlaceholderData ? [] : (serverQuery.data?.items ?? []);
+    const meaningAction = {
+        label: t('search.noResults.tryMeaning'),
+        onPress: () => search.selectMode('meaning'),
+    };
 
     return (
         <QueryView query={localQuery}>
@@ -33,7 +39,11 @@ export const KeywordResults: FC<{ search: SearchState }> = ({ search }) => {
                     return serverQuery.isFetching ? (
                         <PanelSkeleton />
                     ) : (
-                        <NoResultsView mode="keyword" search={search} />
+                        <NoResultsView
+                            mode="keyword"
+                            search={search}
+                            primaryAction={search.isServerAvailable ? meaningAction : undefined}
+                        />
                     );
                 }
                 return (

@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { FC } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
@@ -15,7 +15,15 @@ import { ServerQueryView } from './ServerQueryView';
 export const MeaningResults: FC<{ search: SearchState }> = ({ search }) => {
     const { t } = useTranslation();
     const queryText = search.text.trim();
-    const query = useServerSearch(queryText, 'meaning');
+    const [weakMatchQueryText, setWeakMatchQueryText] = useState<string>();
+    const includeWeakMatches = weakMatchQueryText === queryText;
+    const query = useServerSearch(queryText, 'meaning', { includeWeakMatches });
+    const hasWeakMatchResponse = includeWeakMatches && !query.isPlaceholderData;
+    const weakMatchAction = {
+        label: t('search.noResults.showWeakMatches'),
+        isLoading: includeWeakMatches,
+        onPress: () => setWeakMatchQueryText(queryText),
+    };
     return (
         <>
             {query.data?.isIndexComplete === false && (
@@ -30,14 +38,22 @@ export const MeaningResults: FC<{ search: SearchState }> = ({ search }) => {
             <ServerQueryView query={query} onFailure={search.setRequestError}>
                 {({ highlights, items }) =>
                     highlights.length + items.length === 0 ? (
-                        <NoResultsView mode="meaning" search={search} />
+                        <NoResultsView
+                            mode="meaning"
+                            search={search}
+                            primaryAction={hasWeakMatchResponse ? undefined : weakMatchAction}
+                        />
                     ) : (
                         <ResultList
                             sections={[
                                 {
                                     name: 'highlights',
                                     ids: highlights.map(({ id }) => id),
-                                    detail: t('search.closestFirst'),
+                                    detail: t(
+                                        includeWeakMatches
+                                            ? 'search.weakMatches'
+                                            : 'search.closestFirst',
+                                    ),
                                 },
                                 buildItemSection('items', items),
                             ]}

@@ -14,20 +14,18 @@ const MAX_QUOTED_LENGTH = 60;
 interface NoResultsViewProps {
     mode: 'keyword' | 'meaning' | 'topics';
     search: SearchState;
+    /** Another way to search, which is shown above Clear search. */
+    primaryAction?: ActionButtonProps;
 }
 
-export const NoResultsView: FC<NoResultsViewProps> = ({ mode, search }) => {
+export const NoResultsView: FC<NoResultsViewProps> = ({ mode, search, primaryAction }) => {
     const { t } = useTranslation();
     const query = truncateText(search.text.trim(), MAX_QUOTED_LENGTH);
-    const actions: ActionButtonProps[] = [
-        { label: t('search.clear'), variant: 'tonal', onPress: () => search.setText('') },
-    ];
-    if (mode === 'keyword' && search.isServerAvailable) {
-        actions.unshift({
-            label: t('search.noResults.tryMeaning'),
-            onPress: () => search.selectMode('meaning'),
-        });
-    }
+    const clearAction: ActionButtonProps = {
+        label: t('search.clear'),
+        variant: 'tonal',
+        onPress: () => search.setText(''),
+    };
     return (
         <ScrollBody>
             <StatusView
@@ -35,7 +33,7 @@ export const NoResultsView: FC<NoResultsViewProps> = ({ mode, search }) => {
                 tone="neutral"
                 title={t('search.noResults.title')}
                 message={t(`search.noResults.${mode}`, { query })}
-                actions={actions}
+                actions={primaryAction ? [primaryAction, clearAction] : [clearAction]}
             />
         </ScrollBody>
     );

@@ -10,14 +10,16 @@ const DEBOUNCE_DELAY_MS = 300;
 export function useServerSearch(
     query: string,
     mode: 'keyword' | 'meaning',
+    { includeWeakMatches = false } = {},
 ): UseQueryResult<Schemas['SearchResponse']> {
     const { api } = useServices();
     return useQuery({
-        queryKey: ['serverSearch', mode, query],
+        queryKey: ['serverSearch', mode, query, includeWeakMatches],
         queryFn: async ({ signal }) => {
             // A keystroke during the delay aborts `signal`, so the request is never sent.
             await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
-            return readData(api.GET('/search', { params: { query: { query, mode } }, signal }));
+            const params = { query: { query, mode, includeWeakMatches } };
+            return readData(api.GET('/search', { params, signal }));
         },
         enabled: useIsOnline(),
         placeholderData: keepPreviousData,

@@ -106,6 +106,24 @@ describe('Meaning', () => {
         expect(await screen.findByText(HIGHLIGHT_TEXT)).toBeOnTheScreen();
     });
 
+    it('shows weak matches on request when there are no results', async () => {
+        const { user, highlightId } = await renderSearch();
+        mockApi({
+            'GET /search': ({ query }) => ({
+                body: {
+                    highlights: query.includeWeakMatches === 'true' ? [{ id: highlightId }] : [],
+                    items: [],
+                },
+            }),
+        });
+        selectMode('Meaning');
+        submitQuery('tidying');
+
+        await user.press(await screen.findByRole('button', { name: 'Show looser matches' }));
+
+        expect(await screen.findByText(HIGHLIGHT_TEXT)).toBeOnTheScreen();
+    });
+
     it('falls back to keyword results after a failed request', async () => {
         await renderSearch();
         mockApi({ 'GET /search': buildErrorResponse(503, 'unavailable') });

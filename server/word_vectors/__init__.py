@@ -1,0 +1,1 @@
+"""The generator of the word-vector table. The server never imports it."""
