@@ -11,6 +11,8 @@ import { Text } from './Text';
 // `trailing` moves to its own line if the text would be narrower than this.
 const MIN_TEXT_WIDTH = 116;
 const ICON_COLUMN_WIDTH = 32;
+// Banners are often pinned, so larger text would hide the content below them.
+const MAX_FONT_SCALE = 1.4;
 const TONE_COLORS = {
     neutral: { background: 'surfaceVariant', title: 'onSurface' },
     accent: { background: 'accentContainer', title: 'accent' },
@@ -55,11 +57,19 @@ export const InlineBanner: FC<InlineBannerProps> = ({
             >
                 <Icon icon={icon} color={colors.title} />
                 <Box flex={1}>
-                    <Text variant="labelMedium" color={colors.title}>
+                    <Text
+                        variant="labelMedium"
+                        color={colors.title}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
                         {title}
                     </Text>
                     {detail ? (
-                        <Text variant="bodySmall" color="onSurfaceVariant">
+                        <Text
+                            variant="bodySmall"
+                            color="onSurfaceVariant"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        >
                             {detail}
                         </Text>
                     ) : null}

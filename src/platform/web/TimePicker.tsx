@@ -23,7 +23,7 @@ export const TimePicker: FC<TimePickerProps> = ({ label, time, onChange }) => {
                 color: colors.onSurface,
                 colorScheme: scheme,
                 fontFamily: TYPOGRAPHY.displayLarge.fontFamily,
-                fontSize: TYPOGRAPHY.displayMedium.fontSize,
+                fontSize: TYPOGRAPHY.headline.fontSize,
                 textAlign: 'center',
             }}
         />
