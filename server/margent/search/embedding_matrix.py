@@ -4,6 +4,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from threading import Lock
 from typing import cast
+from uuid import UUID
 
 import numpy as np
 import psycopg
@@ -11,9 +12,10 @@ from cachetools import TTLCache
 from numpy.typing import NDArray
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
+from margent.accounts.models import User
 from margent.core.database import db
 from margent.search.embedder import FloatArray
-from margent.search.models import Passage
+from margent.search.models import IndexCursor, Passage
 from margent.search.vector_store import PassageScope, build_id_condition, parse_embedding_rows
 
 MAX_CACHE_BYTE_COUNT = 256 * 2**20
@@ -33,22 +35,38 @@ class EmbeddingMatrix:
         return cast(list[int], self.passage_ids[np.argsort(-similarities)[:limit]].tolist())
 
 
-_cache: TTLCache[PassageScope, EmbeddingMatrix] = TTLCache(
-    MAX_CACHE_BYTE_COUNT, CACHE_TTL_SECONDS, getsizeof=lambda matrix: matrix.rows.nbytes
+@dataclass(frozen=True)
+class CacheEntry:
+    matrix: EmbeddingMatrix
+    revisions: tuple[int, ...]
+    """Those of the library and of its index. While they are unchanged, so are the passages."""
+
+
+_cache: TTLCache[PassageScope, CacheEntry] = TTLCache(
+    MAX_CACHE_BYTE_COUNT, CACHE_TTL_SECONDS, getsizeof=lambda entry: entry.matrix.rows.nbytes
 )
 _cache_lock = Lock()
 
 
 def load_embedding_matrix(scope: PassageScope) -> EmbeddingMatrix:
     """Return the current embeddings in `scope`, reading only those that are not cached."""
+    revisions = _read_revisions(scope.user_id)
     with _cache_lock:
-        cached_matrix = _cache.get(scope)
+        entry = _cache.get(scope)
+    if entry and entry.revisions == revisions:
+        return entry.matrix
+
     condition = scope.build_condition()
-    matrix = _refresh_matrix(cached_matrix, condition) if cached_matrix else _read_matrix(condition)
+    matrix = _refresh_matrix(entry.matrix, condition) if entry else _read_matrix(condition)
     # The cache raises ValueError for a matrix above MAX_CACHE_BYTE_COUNT.
     with _cache_lock, suppress(ValueError):
-        _cache[scope] = matrix
+        _cache[scope] = CacheEntry(matrix, revisions)
     return matrix
+
+
+def _read_revisions(user_id: UUID) -> tuple[int, ...]:
+    statement = select(User.last_revision, IndexCursor.revision).join_from(User, IndexCursor)
+    return tuple(db.session.execute(statement.where(User.id == user_id)).first() or ())
 
 
 def _refresh_matrix(matrix: EmbeddingMatrix, condition: ColumnElement[bool]) -> EmbeddingMatrix:

@@ -10,17 +10,21 @@ from margent.search.models import Passage
 from margent.search.ranking import MeaningQuery
 from margent.search.vector_store import PassageScope, decode_embeddings, load_passages
 
-CANDIDATE_COUNT = 100
+DEFAULT_CANDIDATE_COUNT = 40
 
 
 def find_similar_passages(
-    scope: PassageScope, query_text: str, *, include_weak_matches: bool = False
+    scope: PassageScope,
+    query_text: str,
+    *,
+    candidate_count: int = DEFAULT_CANDIDATE_COUNT,
+    include_weak_matches: bool = False,
 ) -> list[Passage]:
     """Return the passages in `scope` that are relevant to `query_text`, best first."""
     query = MeaningQuery(get_embedder(), query_text)
-    candidate_ids = load_embedding_matrix(scope).find_nearest_ids(query.vector, CANDIDATE_COUNT)
+    candidate_ids = load_embedding_matrix(scope).find_nearest_ids(query.vector, candidate_count)
     if query.unknown_words:
-        candidate_ids += _find_literal_match_ids(scope, query.unknown_words)
+        candidate_ids += _find_literal_match_ids(scope, query.unknown_words, candidate_count)
 
     passages = load_passages(candidate_ids)
     texts = [passage.text for passage in passages]
@@ -29,12 +33,12 @@ def find_similar_passages(
     return [passages[index] for index in indexes]
 
 
-def _find_literal_match_ids(scope: PassageScope, words: list[str]) -> list[int]:
+def _find_literal_match_ids(scope: PassageScope, words: list[str], limit: int) -> list[int]:
     match_count = count_contained_terms(words)
     statement = (
         select(Passage.id)
         .where(scope.build_condition(), match_count > 0)
         .order_by(match_count.desc(), Passage.id.desc())
-        .limit(CANDIDATE_COUNT)
+        .limit(limit)
     )
     return list(db.session.scalars(statement))

@@ -12,7 +12,7 @@ from margent.library.models import Highlight, Item
 from margent.library.schemas import HighlightResponse, ItemResponse
 from margent.search.indexing import index_recent_changes
 from margent.search.keyword import find_keyword_passages
-from margent.search.meaning import find_similar_passages
+from margent.search.meaning import DEFAULT_CANDIDATE_COUNT, find_similar_passages
 from margent.search.models import Passage
 from margent.search.schemas import HighlightMatch, ItemMatch, SearchQuery, SearchResponse
 from margent.search.vector_store import PassageScope
@@ -24,12 +24,8 @@ def search_library(user: User, query: SearchQuery) -> SearchResponse:
     item_scope = PassageScope(user.id, ("heading", "annotation", "content"))
     if query.mode == "meaning":
         require_entitlement(user)
-        highlight_passages, item_passages = (
-            find_similar_passages(
-                scope, query.query, include_weak_matches=query.include_weak_matches
-            )
-            for scope in (highlight_scope, item_scope)
-        )
+        highlight_passages = _find_by_meaning(highlight_scope, query)
+        item_passages = _find_by_meaning(item_scope, query)
     else:
         highlight_passages = find_keyword_passages(Highlight, highlight_scope, query.query)
         item_passages = find_keyword_passages(Item, item_scope, query.query)
@@ -43,6 +39,16 @@ def search_library(user: User, query: SearchQuery) -> SearchResponse:
 def load_items(item_ids: Iterable[UUID]) -> dict[UUID, Item]:
     items = db.session.scalars(select(Item).where(Item.id.in_(list(item_ids))))
     return {item.id: item for item in items}
+
+
+def _find_by_meaning(scope: PassageScope, query: SearchQuery) -> list[Passage]:
+    return find_similar_passages(
+        scope,
+        query.query,
+        # Several candidates can be passages of one record.
+        candidate_count=max(DEFAULT_CANDIDATE_COUNT, 2 * query.limit),
+        include_weak_matches=query.include_weak_matches,
+    )
 
 
 def _list_highlight_matches(passages: list[Passage], limit: int) -> list[HighlightMatch]:

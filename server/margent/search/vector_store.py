@@ -7,10 +7,10 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import BigInteger, ColumnElement, Uuid, and_, any_, literal, select
+from sqlalchemy import BigInteger, ColumnElement, and_, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from margent.core.database import db
+from margent.core.database import bind_id_array, db
 from margent.library.models import Highlight, Item
 from margent.search.embedder import FloatArray, get_embedder, normalize_vectors
 from margent.search.models import Passage, PassageKind
@@ -39,7 +39,7 @@ class PassageScope:
             Passage.item_id.not_in(deleted_item_ids.correlate(None)),
         )
         if self.item_ids is not None:
-            condition &= Passage.item_id == any_(literal(list(self.item_ids), ARRAY(Uuid)))
+            condition &= Passage.item_id == any_(bind_id_array(self.item_ids))
         return condition
 
 
