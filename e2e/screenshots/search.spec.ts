@@ -52,7 +52,7 @@ test('meaning search', async ({ page }) => {
     await submitQuery(page, 'novels and literature');
     await captureWithText(page, 'search-meaning', 'Closest first');
 
-    await submitQuery(page, 'printer cartridges');
+    await submitQuery(page, 'motorcycle helmets');
     await captureWithText(page, 'search-meaning-no-results', 'No results');
 
     await pressButton(page, 'Show looser matches');
