@@ -34,7 +34,7 @@ class Embedder(Protocol):
         ...
 
     def get_word_weights(self, words: Sequence[str]) -> FloatArray:
-        """Return how specific each word is: 0 if unknown, 0.04 for "the", 9 for "zebra"."""
+        """Return how specific each word is: 0 if unknown, 0.02 for "the", 9 for "zebra"."""
         ...
 
 

@@ -19,6 +19,9 @@ def is_query_related(
 ) -> bool:
     """Judge the passages that have `vectors` and `scores`, which are sorted best first.
 
+    `query_weight` is the total weight of the query's words. The length of `query_vector` is the
+    share of that weight that comes from known words.
+
     Passages on the query's subject have it in common, so their centroid is nearer to the query
     than each of them is. Passages that match by chance have little in common.
     """

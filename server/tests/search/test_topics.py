@@ -65,8 +65,13 @@ def test_small_library_is_reported(client, user):
     assert client.get("/topics").json == {"topics": [], "isLibraryTooSmall": True}
 
 
-def test_specialized_word_labels_only_one_topic():
+def test_specialized_word_is_the_label_when_no_subject_is_left():
     [centroid] = get_embedder().embed_texts(["origami"])
 
     assert select_label_words(centroid, ["origami"], used_words=set(SUBJECTS)) == ["origami"]
+
+
+def test_specialized_word_labels_only_one_topic():
+    [centroid] = get_embedder().embed_texts(["origami"])
+
     assert select_label_words(centroid, ["origami"], used_words={*SUBJECTS, "origami"}) == []
